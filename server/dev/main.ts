@@ -1,0 +1,38 @@
+import { parseArgs } from "node:util";
+import cors from "cors";
+import express from "express";
+import { createApp } from "../src/app.ts";
+import { createContext } from "../src/context.ts";
+import { migrateDatabase } from "../src/db/migrate.ts";
+import { routes } from "../src/routes.ts";
+import { runServerProcess } from "../src/server.ts";
+import { createFakeAdapters } from "../test/fakes/adapters.ts";
+import { createRunningClock } from "../test/fakes/clock.ts";
+import { createDevConfig } from "./config.ts";
+import { createDatabaseIfMissing, dropDatabase } from "./databases.ts";
+import { seedDemoData } from "./demo/index.ts";
+import { createDevRoutes } from "./routes.ts";
+
+const { values: options } = parseArgs({
+  options: { reset: { type: "boolean" }, "no-demo": { type: "boolean" } },
+});
+
+const config = createDevConfig(process.env);
+if (options.reset) {
+  await dropDatabase(config.DATABASE_URL);
+}
+await createDatabaseIfMissing(config.DATABASE_URL);
+await migrateDatabase(config.DATABASE_URL);
+
+const adapters = createFakeAdapters(createRunningClock());
+const context = createContext(config, adapters);
+if (!options["no-demo"]) {
+  await seedDemoData(context);
+}
+
+// The browser preview is served from another origin.
+const app = express()
+  .use(cors({ maxAge: 600 }))
+  .use(createApp(context, [...routes, ...createDevRoutes(adapters)]));
+console.log(`Netcord development server: ${config.PUBLIC_URL}`);
+await runServerProcess(context, app);

@@ -1,0 +1,53 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Logger } from "pino";
+
+const POOL_SIZE = 15;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The connection pool or an open transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export function connectDatabase(
+  connectionString: string,
+  logger: Logger,
+): { pool: pg.Pool; database: Database } {
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An "error" event without a listener, on the pool or on a client in use, ends the process.
+  const logConnectionError = (err: Error): void => logger.warn({ err }, "Database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return { pool, database: drizzle({ client: pool, casing: "snake_case" }) };
+}
+
+/** Builds a query once per `Database`. Prepared reads run at about twice the unprepared rate. */
+export function definePreparedQuery<Query>(
+  buildQuery: (database: Database) => Query,
+): (database: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return (database) => {
+    const query = queries.get(database) ?? buildQuery(database);
+    queries.set(database, query);
+    return query;
+  };
+}
+
+/** For a query that cannot be empty, such as `insert … returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}
+
+export function getSqlState(error: unknown): string | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}

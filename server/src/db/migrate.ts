@@ -1,0 +1,20 @@
+import { fileURLToPath } from "node:url";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { runMigrations } from "graphile-worker";
+import pg from "pg";
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+
+/** Holds an advisory lock until it disconnects, because concurrent `migrate()` calls collide. */
+export async function migrateDatabase(connectionString: string): Promise<void> {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('netcord_migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({ connectionString });
+  } finally {
+    await client.end();
+  }
+}

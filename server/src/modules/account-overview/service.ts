@@ -1,0 +1,43 @@
+import { eq, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { definePreparedQuery } from "../../db/database.ts";
+import type { Viewer } from "../../http/access.ts";
+import { getUser } from "../accounts/service.ts";
+import { clubs } from "../clubs/tables.ts";
+import { clubViewColumns, toClub, toClubPreview } from "../clubs/views.ts";
+import { memberships } from "../members/tables.ts";
+import { findSubscription } from "../subscriptions/service.ts";
+import type { Account } from "./schemas.ts";
+
+const selectUserClubs = definePreparedQuery((database) =>
+  database
+    .select({ ...clubViewColumns, role: memberships.role, status: memberships.status })
+    .from(memberships)
+    .innerJoin(clubs, eq(clubs.id, memberships.clubId))
+    .where(eq(memberships.userId, sql.placeholder("userId")))
+    .orderBy(memberships.requestedAt)
+    .prepare("select_user_clubs"),
+);
+
+/** Everything that the app needs to choose its first screen and theme. */
+export async function getAccount(context: Context, { userId, plan }: Viewer): Promise<Account> {
+  const [user, subscription, clubRows] = await Promise.all([
+    getUser(context, userId),
+    findSubscription(context, userId),
+    plan ? selectUserClubs(context.database).execute({ userId }) : [],
+  ]);
+  return {
+    user,
+    subscription,
+    clubs: clubRows
+      .filter(({ status }) => status === "active")
+      .map((row) => ({ ...toClub(context, row), role: row.role })),
+    joinRequests: clubRows.flatMap(({ status, ...row }) =>
+      status === "pending" || status === "rejected"
+        ? [{ club: toClubPreview(context, row), status }]
+        : [],
+    ),
+    publicUrl: context.config.PUBLIC_URL,
+    supportEmail: context.config.SUPPORT_EMAIL,
+  };
+}

@@ -1,0 +1,107 @@
+import { and, eq } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { getOnlyRow } from "../../db/database.ts";
+import { ApiError } from "../../http/errors.ts";
+import { publishEvent } from "../../realtime/events.ts";
+import { getCourt } from "../clubs/service.ts";
+import { assertActiveMembers } from "../members/queries.ts";
+import { assertCourtFree, assertPlayersFree } from "./conflicts.ts";
+import { findFreeSlot, type GameState } from "./rules.ts";
+import type { LineupInput } from "./schemas.ts";
+import { games, signups, type GameRow, type Side } from "./tables.ts";
+
+// The caller of each function here holds the club lock.
+
+export type NewGame = Omit<typeof games.$inferInsert, "createdAt" | "state">;
+
+export async function publishGameUpdate(
+  context: Context,
+  { id: gameId, clubId }: Pick<GameRow, "id" | "clubId">,
+): Promise<void> {
+  await publishEvent(context, { clubId }, { type: "game.updated", clubId, gameId });
+}
+
+/** Returns the game with the new signup. Without `side`, the player takes the first free slot. */
+export async function insertSignup(
+  context: Context,
+  game: GameState,
+  { userId, side }: { userId: string; side?: Side },
+): Promise<GameState> {
+  const slot = findFreeSlot(game.format, game.signups, side);
+  if (!slot) {
+    throw findFreeSlot(game.format, game.signups)
+      ? new ApiError(409, "side_full", `Side ${side} of game ${game.id} has no free slot`)
+      : new ApiError(409, "game_full", `Game ${game.id} has no free slot`);
+  }
+  await assertPlayersFree(context, game, [userId]);
+  await context.database.insert(signups).values({
+    gameId: game.id,
+    userId,
+    ...slot,
+    startsAt: game.startsAt,
+    endsAt: game.endsAt,
+    createdAt: context.clock.getNow(),
+  });
+  return { ...game, signups: [...game.signups, { userId, ...slot }] };
+}
+
+export async function deleteSignup(
+  context: Context,
+  gameId: string,
+  userId: string,
+): Promise<void> {
+  await context.database
+    .delete(signups)
+    .where(and(eq(signups.gameId, gameId), eq(signups.userId, userId)));
+}
+
+export async function insertLineup(
+  context: Context,
+  emptyGame: GameState,
+  lineup: LineupInput,
+): Promise<GameState> {
+  const userIds = lineup.map(({ userId }) => userId);
+  if (new Set(userIds).size < userIds.length) {
+    throw new ApiError(422, "duplicate_player", "signups lists a user twice", { field: "signups" });
+  }
+  await assertActiveMembers(context, emptyGame.clubId, userIds);
+  let game = emptyGame;
+  for (const entry of lineup) {
+    game = await insertSignup(context, game, entry);
+  }
+  return game;
+}
+
+/** Books the court and the players, and throws 409 if either has an overlapping game. */
+export async function insertGame(
+  context: Context,
+  newGame: NewGame,
+  lineup: LineupInput = [],
+): Promise<GameState> {
+  await getCourt(context, newGame.clubId, newGame.courtId);
+  await assertCourtFree(context, newGame);
+  const row = getOnlyRow(
+    await context.database
+      .insert(games)
+      .values({ ...newGame, createdAt: context.clock.getNow() })
+      .returning(),
+  );
+  const game = await insertLineup(context, { ...row, signups: [] }, lineup);
+  await publishGameUpdate(context, game);
+  return game;
+}
+
+export async function setGameState(
+  context: Context,
+  game: GameRow,
+  state: GameRow["state"],
+): Promise<void> {
+  await context.database.update(games).set({ state }).where(eq(games.id, game.id));
+  if (state === "cancelled") {
+    await context.database
+      .update(signups)
+      .set({ isActive: false })
+      .where(eq(signups.gameId, game.id));
+  }
+  await publishGameUpdate(context, game);
+}

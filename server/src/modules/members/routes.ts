@@ -1,0 +1,73 @@
+import { createPageSchema } from "../../http/pagination.ts";
+import { defineRoute } from "../../http/route.ts";
+import { clubInputSchema, clubSchema } from "../clubs/schemas.ts";
+import { getClubRowByInviteCode } from "../clubs/service.ts";
+import { listJoinRequests, listMembers } from "./queries.ts";
+import {
+  clubMemberSchema,
+  joinRequestSchema,
+  memberQuerySchema,
+  membershipSchema,
+} from "./schemas.ts";
+import { createClub, decideJoinRequest, requestToJoin } from "./service.ts";
+
+export const memberRoutes = [
+  defineRoute({
+    method: "post",
+    path: "/clubs",
+    summary: "Create a club, with the caller as its manager",
+    access: "subscribed",
+    body: clubInputSchema,
+    response: clubSchema,
+    status: 201,
+    handle: ({ context, viewer, body }) => createClub(context, viewer, body),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/invites/{inviteCode}/join-requests",
+    summary: "Request to join the club of an invite code",
+    access: "subscribed",
+    response: membershipSchema,
+    status: 201,
+    async handle({ context, viewer, params }) {
+      const club = await getClubRowByInviteCode(context, params.inviteCode);
+      return requestToJoin(context, viewer.userId, club.id);
+    },
+  }),
+  defineRoute({
+    method: "get",
+    path: "/clubs/{clubId}/members",
+    summary: "List active members by name",
+    access: "member",
+    query: memberQuerySchema,
+    response: createPageSchema(clubMemberSchema),
+    handle: ({ context, viewer, query }) => listMembers(context, viewer, query),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/clubs/{clubId}/join-requests",
+    summary: "List pending join requests",
+    access: "manager",
+    response: createPageSchema(joinRequestSchema),
+    handle: async ({ context, viewer }) => ({
+      items: await listJoinRequests(context, viewer),
+      nextCursor: null,
+    }),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/clubs/{clubId}/members/{userId}/approval",
+    summary: "Approve a join request",
+    access: "manager",
+    response: membershipSchema,
+    handle: ({ context, params }) => decideJoinRequest(context, params, "active"),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/clubs/{clubId}/members/{userId}/rejection",
+    summary: "Reject a join request",
+    access: "manager",
+    response: membershipSchema,
+    handle: ({ context, params }) => decideJoinRequest(context, params, "rejected"),
+  }),
+];

@@ -1,0 +1,98 @@
+import { and, eq, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { replayResults, type RatedResult, type RatingChange } from "./rules.ts";
+import { playerRatings, ratingChanges } from "./tables.ts";
+
+type ReplayStart = { id: string; clubId: string; startsAt: Date };
+
+/** Returns the ids of the players whose changes were deleted. */
+async function deleteChangesFrom(context: Context, start: ReplayStart): Promise<string[]> {
+  const { rows } = await context.database.execute<{ userId: string }>(sql`
+    with deleted as (
+      delete from ${ratingChanges}
+      where club_id = ${start.clubId} and (starts_at, game_id) >= (${start.startsAt}, ${start.id})
+      returning user_id)
+    select distinct user_id as "userId" from deleted`);
+  return rows.map(({ userId }) => userId);
+}
+
+async function listRatedResultsFrom(context: Context, start: ReplayStart): Promise<RatedResult[]> {
+  const { rows } = await context.database.execute<RatedResult>(sql`
+    select games.id as "gameId", lineup.*
+    from games
+    join results on results.game_id = games.id and results.outcome <> 'walkover'
+    cross join lateral (
+      select json_agg(user_id) filter (where side = results.winner_side) as "winnerIds",
+        json_agg(user_id) filter (where side <> results.winner_side) as "loserIds"
+      from signups where signups.game_id = games.id) as lineup
+    where games.club_id = ${start.clubId}
+      and (games.starts_at, games.id) >= (${start.startsAt}, ${start.id})
+    order by games.starts_at, games.id`);
+  return rows;
+}
+
+async function getLatestRatings(
+  context: Context,
+  clubId: string,
+  userIds: string[],
+): Promise<Map<string, number>> {
+  const { rows } = await context.database.execute<{ userId: string; after: number }>(sql`
+    select player.id as "userId", latest.after
+    from unnest(${sql.param(userIds)}::uuid[]) as player(id)
+    cross join lateral (
+      select after from ${ratingChanges} where user_id = player.id and club_id = ${clubId}
+      order by starts_at desc, game_id desc limit 1) as latest`);
+  return new Map(rows.map(({ userId, after }) => [userId, after]));
+}
+
+async function insertChanges(context: Context, changes: RatingChange[]): Promise<void> {
+  await context.database.execute(sql`
+    insert into ${ratingChanges} (game_id, user_id, club_id, starts_at, is_win, before, after)
+    select games.id, change."userId", games.club_id, games.starts_at, change."isWin",
+      change.before, change.after
+    from json_to_recordset(${JSON.stringify(changes)})
+      as change("gameId" uuid, "userId" uuid, "isWin" boolean, before int, after int)
+    join games on games.id = change."gameId"`);
+}
+
+async function rebuildPlayerRatings(
+  context: Context,
+  clubId: string,
+  userIds: string[],
+): Promise<void> {
+  await context.database
+    .delete(playerRatings)
+    .where(
+      and(
+        eq(playerRatings.clubId, clubId),
+        sql`${playerRatings.userId} = any(${sql.param(userIds)})`,
+      ),
+    );
+  await context.database.execute(sql`
+    insert into ${playerRatings}
+      (club_id, user_id, rating, last_change, win_count, loss_count, form)
+    select ${clubId}, user_id,
+      min(after) filter (where recency = 1), min(after - before) filter (where recency = 1),
+      count(*) filter (where is_win), count(*) filter (where not is_win),
+      array_agg(is_win order by recency desc) filter (where recency <= 5)
+    from (
+      select *, row_number() over (
+        partition by user_id order by starts_at desc, game_id desc) as recency
+      from ${ratingChanges}
+      where club_id = ${clubId} and user_id = any(${sql.param(userIds)})) as changes
+    group by user_id`);
+}
+
+/**
+ * Reverses and reapplies the club's rating changes from `game` onward, so that stored ratings equal
+ * a replay from 1500. The caller holds the club lock and has stored or deleted the game's result.
+ */
+export async function applyRatingChanges(context: Context, game: ReplayStart): Promise<void> {
+  const previousPlayerIds = await deleteChangesFrom(context, game);
+  const results = await listRatedResultsFrom(context, game);
+  const playerIds = results.flatMap(({ winnerIds, loserIds }) => [...winnerIds, ...loserIds]);
+  const userIds = [...new Set([...previousPlayerIds, ...playerIds])];
+  const startRatings = await getLatestRatings(context, game.clubId, userIds);
+  await insertChanges(context, replayResults(startRatings, results));
+  await rebuildPlayerRatings(context, game.clubId, userIds);
+}

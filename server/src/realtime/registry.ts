@@ -1,0 +1,3 @@
+import type { FrameHandler } from "./frame.ts";
+
+export const frameHandlers: FrameHandler[] = [];
