@@ -13,7 +13,7 @@ export function toMedia(context: Context, row: MediaRow): Media {
     id: row.id,
     type: row.type,
     url: createMediaUrl(context, row.id),
-    thumbnailUrl: row.type === "photo" ? createThumbnailUrl(context, row.id) : null,
+    thumbnailUrl: row.hasThumbnail ? createThumbnailUrl(context, row.id) : null,
     width: row.width,
     height: row.height,
     durationSec: row.durationSec,
@@ -35,6 +35,8 @@ export async function createMedia(
       type: "photo",
       contentType: PHOTO_CONTENT_TYPE,
       ...dimensions,
+      hasThumbnail: true,
+      checkAt: context.clock.getNow(),
       createdAt: context.clock.getNow(),
     })
     .returning();

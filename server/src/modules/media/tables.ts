@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { idColumn, timestampColumn } from "../../db/columns.ts";
 import { users } from "../accounts/tables.ts";
 
@@ -16,9 +16,13 @@ export const media = pgTable(
     width: integer(),
     height: integer(),
     durationSec: integer(),
+    /** True for a photo, and for a video once the app has uploaded a still frame of it. */
+    hasThumbnail: boolean().notNull(),
+    /** The next time that the cleanup deletes this file if nothing refers to it. */
+    checkAt: timestampColumn().notNull(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.uploaderId)],
+  (table) => [index().on(table.uploaderId), index().on(table.checkAt)],
 );
 
 export type MediaRow = typeof media.$inferSelect;

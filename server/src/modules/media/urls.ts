@@ -1,5 +1,6 @@
 import type { Context } from "../../context.ts";
-import { createForbiddenError } from "../../http/errors.ts";
+import { ApiError, createForbiddenError } from "../../http/errors.ts";
+import { idSchema } from "../../http/validation.ts";
 import { calculateSignature, isSignatureValid } from "../../lib/signing.ts";
 import type { SignatureQuery } from "./schemas.ts";
 
@@ -21,6 +22,15 @@ export function createMediaUrl(context: Context, mediaId: string): string {
 export function createThumbnailUrl(context: Context, mediaId: string): string {
   const query = createSignedQuery(context, mediaId);
   return `${context.config.PUBLIC_URL}/media/${mediaId}/thumbnail?${query}`;
+}
+
+/** Returns the id in a `url` from `POST /media`. The caller checks ownership with `getOwnMedia`. */
+export function parseMediaId(mediaUrl: string): string {
+  const parsed = idSchema.safeParse(/\/media\/([^/?]+)(\?|$)/.exec(mediaUrl)?.[1]);
+  if (!parsed.success) {
+    throw new ApiError(400, "invalid_input", "mediaUrl is not a url that POST /media returned");
+  }
+  return parsed.data;
 }
 
 export function assertUrlSigned(
