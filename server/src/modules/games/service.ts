@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -104,4 +104,40 @@ export async function setGameState(
       .where(eq(signups.gameId, game.id));
   }
   await publishGameUpdate(context, game);
+}
+
+/** Moves a game with its signups, and throws 409 if the court or a player has an overlapping game. */
+export async function rescheduleGame(
+  context: Context,
+  game: GameRow,
+  { startsAt, endsAt, courtId }: Pick<GameRow, "startsAt" | "endsAt" | "courtId">,
+): Promise<void> {
+  const booking = { id: game.id, clubId: game.clubId, startsAt, endsAt, courtId };
+  if (courtId !== game.courtId) {
+    await getCourt(context, game.clubId, courtId);
+  }
+  await assertCourtFree(context, booking);
+  const isGameSignup = eq(signups.gameId, game.id);
+  const lineup = await context.database.select().from(signups).where(isGameSignup);
+  await assertPlayersFree(
+    context,
+    booking,
+    lineup.map(({ userId }) => userId),
+  );
+  await context.database
+    .update(games)
+    .set({ startsAt, endsAt, courtId })
+    .where(eq(games.id, game.id));
+  await context.database.update(signups).set({ startsAt, endsAt }).where(isGameSignup);
+  await publishGameUpdate(context, game);
+}
+
+export async function deleteGames(context: Context, gameIds: string[]): Promise<void> {
+  const deletedGames = await context.database
+    .delete(games)
+    .where(inArray(games.id, gameIds))
+    .returning({ id: games.id, clubId: games.clubId });
+  for (const game of deletedGames) {
+    await publishGameUpdate(context, game);
+  }
 }

@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  date,
   index,
   integer,
   pgTable,
@@ -33,6 +34,10 @@ export const games = pgTable(
       .notNull()
       .references(() => courts.id),
     scheduleId: uuid(),
+    /** The occurrence that this instance stands for, which a move to another day does not change. */
+    scheduleDate: date(),
+    /** True once a manager edits this game alone. Edits of its schedule then skip it. */
+    isEdited: boolean().notNull().default(false),
     tournamentId: uuid(),
     /** A `points` game is an Americano or Mexicano match, which takes no result or prediction. */
     scoring: text({ enum: ["sets", "points"] })
@@ -54,6 +59,10 @@ export const games = pgTable(
   (table) => [
     index().on(table.clubId, table.startsAt, table.id),
     index().on(table.tournamentId),
+    index()
+      .on(table.startsAt)
+      .where(sql`${table.state} = 'scheduled'`),
+    unique("games_occurrence_unique").on(table.scheduleId, table.scheduleDate),
     check("games_time_order", sql`${table.startsAt} < ${table.endsAt}`),
     check("games_level_order", sql`${table.levelMin} <= ${table.levelMax}`),
   ],
@@ -83,6 +92,21 @@ export const signups = pgTable(
     index().on(table.userId, table.endsAt),
     check("signups_slot_range", sql`${table.slotIndex} in (0, 1)`),
   ],
+);
+
+export const waitlistEntries = pgTable(
+  "waitlist_entries",
+  {
+    gameId: uuid()
+      .notNull()
+      .references(() => games.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Assigned under the club lock, so it orders a game's entries by arrival. */
+    sequenceNumber: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+  },
+  (table) => [primaryKey({ columns: [table.gameId, table.userId] }), index().on(table.userId)],
 );
 
 export type GameRow = typeof games.$inferSelect;
