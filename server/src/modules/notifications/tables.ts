@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { bigint, boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { idColumn, timestampColumn } from "../../db/columns.ts";
 import { users } from "../accounts/tables.ts";
 import { clubs } from "../clubs/tables.ts";
@@ -28,10 +28,16 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+// Literals rather than parameters, so that prepared statements can use the partial indexes.
+export const isChatNotification = sql`kind = 'chat_message'`;
+export const isInInbox = sql`kind <> 'chat_message'`;
+
 export const notifications = pgTable(
   "notifications",
   {
     id: idColumn(),
+    /** Orders the notifications that have the same `createdAt`. */
+    sequenceNumber: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -48,7 +54,13 @@ export const notifications = pgTable(
     createdAt: timestampColumn().notNull(),
   },
   (table) => [
-    index().on(table.userId, table.createdAt, table.id),
+    index("notifications_inbox_index")
+      .on(table.userId, table.createdAt, table.sequenceNumber)
+      .where(isInInbox),
+    index("notifications_unread_index")
+      .on(table.userId, table.conversationId)
+      .where(sql`not ${table.isRead}`),
+    index("notifications_chat_index").on(table.createdAt).where(isChatNotification),
     uniqueIndex()
       .on(table.deduplicationKey, table.userId)
       .where(sql`${table.deduplicationKey} is not null`),

@@ -1,0 +1,83 @@
+import { and, eq, inArray, ne, not } from "drizzle-orm";
+import { runInTransaction, type Context } from "../../context.ts";
+import type { Viewer } from "../../http/access.ts";
+import { sessions } from "../accounts/tables.ts";
+import type { NotificationSettings } from "./schemas.ts";
+import { isInInbox, notifications, notificationSettings } from "./tables.ts";
+
+/** Without `ids`, marks the user's whole inbox. Ids of other users' notifications are ignored. */
+export async function markNotificationsRead(
+  context: Context,
+  userId: string,
+  ids?: string[],
+): Promise<void> {
+  await context.database
+    .update(notifications)
+    .set({ isRead: true })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        not(notifications.isRead),
+        ids ? inArray(notifications.id, ids) : isInInbox,
+      ),
+    );
+}
+
+/** Also cancels their pending push messages, because the push job skips read notifications. */
+export async function markConversationNotificationsRead(
+  context: Context,
+  userId: string,
+  conversationId: string,
+): Promise<void> {
+  await context.database
+    .update(notifications)
+    .set({ isRead: true })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.conversationId, conversationId),
+        not(notifications.isRead),
+      ),
+    );
+}
+
+export async function deleteUserNotifications(context: Context, userId: string): Promise<void> {
+  await context.database.delete(notifications).where(eq(notifications.userId, userId));
+  await context.database
+    .delete(notificationSettings)
+    .where(eq(notificationSettings.userId, userId));
+}
+
+export async function getNotificationSettings(
+  context: Context,
+  userId: string,
+): Promise<NotificationSettings> {
+  const [row] = await context.database
+    .select()
+    .from(notificationSettings)
+    .where(eq(notificationSettings.userId, userId));
+  return { disabledKinds: row?.disabledKinds ?? [] };
+}
+
+export async function saveNotificationSettings(
+  context: Context,
+  userId: string,
+  settings: NotificationSettings,
+): Promise<NotificationSettings> {
+  await context.database
+    .insert(notificationSettings)
+    .values({ userId, ...settings })
+    .onConflictDoUpdate({ target: notificationSettings.userId, set: settings });
+  return settings;
+}
+
+/** A token identifies a phone, so it moves from any session that held it on that phone before. */
+export function savePushToken(context: Context, viewer: Viewer, pushToken: string): Promise<void> {
+  return runInTransaction(context, async ({ database }) => {
+    await database
+      .update(sessions)
+      .set({ pushToken: null })
+      .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, viewer.sessionId)));
+    await database.update(sessions).set({ pushToken }).where(eq(sessions.id, viewer.sessionId));
+  });
+}
