@@ -3,7 +3,13 @@ import { defineRoute } from "../../http/route.ts";
 import { PHOTO_CONTENT_TYPE } from "../media/photos.ts";
 import { sendMediaFile } from "../media/storage.ts";
 import { clubPreviewSchema, clubSchema } from "./schemas.ts";
-import { getClub, getClubRow, getClubRowByInviteCode } from "./service.ts";
+import {
+  getClub,
+  getClubRow,
+  getClubRowByInviteCode,
+  getOpenClubRow,
+  rotateInviteCode,
+} from "./service.ts";
 import { toClubPreview } from "./views.ts";
 
 export const clubRoutes = [
@@ -14,6 +20,23 @@ export const clubRoutes = [
     access: "member",
     response: clubSchema,
     handle: ({ context, viewer }) => getClub(context, viewer.clubId),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/clubs/{clubId}/preview",
+    summary: "Preview the club of a shared link",
+    access: "public",
+    response: clubPreviewSchema,
+    handle: async ({ context, params }) =>
+      toClubPreview(context, await getOpenClubRow(context, params.clubId)),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/clubs/{clubId}/invite-code",
+    summary: "Replace the invite code",
+    access: "manager",
+    response: clubSchema,
+    handle: ({ context, viewer }) => rotateInviteCode(context, viewer.clubId),
   }),
   defineRoute({
     method: "get",

@@ -9,6 +9,7 @@ import { normalizeSearchText } from "../../lib/typedText.ts";
 import { addDefaultScheme, isTimeZone } from "./rules.ts";
 import { SPORTS } from "./tables.ts";
 
+const MAX_COURT_COUNT = 50;
 const CURRENCIES = Intl.supportedValuesOf("currency");
 const httpsUrlSchema = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
 
@@ -45,21 +46,34 @@ export const clubSchema = z
   })
   .meta({ id: "Club" });
 
-export const clubInputSchema = z.object({
-  id: idSchema.optional(),
+export const locationSchema = z.object({
+  name: createTextSchema(120).nullable(),
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+});
+
+function createCourtListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  getName: (item: z.output<Item>) => string,
+): z.ZodArray<Item> {
+  return z
+    .array(itemSchema)
+    .min(1)
+    .max(MAX_COURT_COUNT)
+    .refine(
+      (items) => new Set(items.map(getName).map(normalizeSearchText)).size === items.length,
+      describeIssue("duplicate_court_name", "must not repeat a name"),
+    );
+}
+
+const courtNameSchema = createTextSchema(40);
+
+const clubFieldsSchema = z.object({
   name: createTextSchema(60),
   sport: sportSchema,
   primaryColor: colorSchema,
   accentColor: colorSchema,
   logoMediaId: idSchema.nullable().optional(),
-  courts: z
-    .array(createTextSchema(40))
-    .min(1)
-    .max(50)
-    .refine(
-      (names) => new Set(names.map(normalizeSearchText)).size === names.length,
-      describeIssue("duplicate_court_name", "must not repeat a name"),
-    ),
   timeZone: createTextSchema(60).refine(isTimeZone, "must be an IANA time zone name"),
   currency: createTypedValueSchema(3)
     .toUpperCase()
@@ -72,9 +86,35 @@ export const clubInputSchema = z.object({
     )
     .nullable()
     .optional(),
+  location: locationSchema.nullable().optional(),
 });
+
+export const clubInputSchema = clubFieldsSchema.extend({
+  id: idSchema.optional(),
+  courts: createCourtListSchema(courtNameSchema, (name) => name),
+});
+
+export const clubChangesSchema = clubFieldsSchema
+  .extend({
+    courts: createCourtListSchema(
+      z.object({ id: idSchema.optional(), name: courtNameSchema }),
+      ({ name }) => name,
+    ).describe("All courts in order. One without an id is added, and one left out is removed"),
+  })
+  .partial();
+
+export const clubSettingsSchema = z
+  .object({
+    ...clubSchema.shape,
+    location: locationSchema.nullable(),
+    isCurrencyFixed: z.boolean(),
+  })
+  .meta({ id: "ClubSettings" });
 
 export type Court = z.infer<typeof courtSchema>;
 export type ClubPreview = z.infer<typeof clubPreviewSchema>;
 export type Club = z.infer<typeof clubSchema>;
+export type ClubLocation = z.infer<typeof locationSchema>;
 export type ClubInput = z.infer<typeof clubInputSchema>;
+export type ClubChanges = z.infer<typeof clubChangesSchema>;
+export type ClubSettings = z.infer<typeof clubSettingsSchema>;

@@ -15,6 +15,8 @@ export const clubs = pgTable("clubs", {
   inviteCode: text().notNull().unique("clubs_invite_code_unique"),
   currency: text().notNull(),
   timeZone: text().notNull(),
+  /** The city that the coordinates came from; null for a point from a map. */
+  locationName: text(),
   latitude: doublePrecision(),
   longitude: doublePrecision(),
   createdAt: timestampColumn().notNull(),

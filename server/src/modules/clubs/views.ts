@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import type { Club, ClubPreview, Court } from "./schemas.ts";
+import type { Club, ClubLocation, ClubPreview, Court } from "./schemas.ts";
 import { clubs, type ClubRow } from "./tables.ts";
 
 export const clubViewColumns = {
@@ -35,5 +35,30 @@ export function toClub(context: Context, row: ClubViewRow): Club {
     inviteCode: row.inviteCode,
     inviteUrl: `${context.config.PUBLIC_URL}/club/${row.inviteCode}`,
     memberCount: row.memberCount,
+  };
+}
+
+type LocationColumns = Pick<ClubRow, "locationName" | "latitude" | "longitude">;
+
+export function toLocation({
+  locationName,
+  latitude,
+  longitude,
+}: LocationColumns): ClubLocation | null {
+  if (latitude === null || longitude === null) {
+    return null;
+  }
+  return { name: locationName, latitude, longitude };
+}
+
+/** `undefined` leaves the columns unchanged, and `null` clears them. */
+export function toLocationColumns(location?: ClubLocation | null): Partial<LocationColumns> {
+  if (location === undefined) {
+    return {};
+  }
+  return {
+    locationName: location?.name ?? null,
+    latitude: location?.latitude ?? null,
+    longitude: location?.longitude ?? null,
   };
 }

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { createPageSchema } from "../../http/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import { clubInputSchema, clubSchema } from "../clubs/schemas.ts";
@@ -5,11 +6,20 @@ import { getClubRowByInviteCode } from "../clubs/service.ts";
 import { listJoinRequests, listMembers } from "./queries.ts";
 import {
   clubMemberSchema,
+  decisionInputSchema,
   joinRequestSchema,
   memberQuerySchema,
   membershipSchema,
+  roleSchema,
 } from "./schemas.ts";
-import { createClub, decideJoinRequest, requestToJoin } from "./service.ts";
+import {
+  cancelJoinRequest,
+  changeRole,
+  createClub,
+  decideJoinRequest,
+  decideJoinRequests,
+  requestToJoin,
+} from "./service.ts";
 
 export const memberRoutes = [
   defineRoute({
@@ -33,6 +43,23 @@ export const memberRoutes = [
       const club = await getClubRowByInviteCode(context, params.inviteCode);
       return requestToJoin(context, viewer.userId, club.id);
     },
+  }),
+  defineRoute({
+    method: "post",
+    path: "/clubs/{clubId}/join-requests",
+    summary: "Request to join the club of a shared link",
+    access: "subscribed",
+    response: membershipSchema,
+    status: 201,
+    handle: ({ context, viewer, params }) => requestToJoin(context, viewer.userId, params.clubId),
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/clubs/{clubId}/join-requests/me",
+    summary: "Withdraw a pending join request, or dismiss a rejected one",
+    access: "subscribed",
+    handle: ({ context, viewer, params }) =>
+      cancelJoinRequest(context, { clubId: params.clubId, userId: viewer.userId }),
   }),
   defineRoute({
     method: "get",
@@ -69,5 +96,26 @@ export const memberRoutes = [
     access: "manager",
     response: membershipSchema,
     handle: ({ context, params }) => decideJoinRequest(context, params, "rejected"),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/clubs/{clubId}/join-requests/decisions",
+    summary: "Approve or reject several join requests",
+    access: "manager",
+    body: decisionInputSchema,
+    response: z.object({ decidedCount: z.number() }),
+    async handle({ context, viewer, body: { userIds, status } }) {
+      const requests = { clubId: viewer.clubId, userIds };
+      return { decidedCount: await decideJoinRequests(context, requests, status) };
+    },
+  }),
+  defineRoute({
+    method: "put",
+    path: "/clubs/{clubId}/members/{userId}/role",
+    summary: "Promote or demote a member",
+    access: "manager",
+    body: z.object({ role: roleSchema }),
+    response: membershipSchema,
+    handle: ({ context, params, body }) => changeRole(context, params, body.role),
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { pageQuerySchema } from "../../http/pagination.ts";
-import { clubTimeSchema, createTextSchema } from "../../http/validation.ts";
+import { clubTimeSchema, createTextSchema, idSchema } from "../../http/validation.ts";
 import { playerSchema } from "../accounts/schemas.ts";
 import { MEMBERSHIP_STATUSES, ROLES } from "./tables.ts";
 
@@ -26,6 +26,11 @@ export const joinRequestSchema = z
 export const memberQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(60, 0).optional(),
   role: roleSchema.optional(),
+});
+
+export const decisionInputSchema = z.object({
+  userIds: z.array(idSchema).min(1).max(2000),
+  status: z.enum(["active", "rejected"]),
 });
 
 export type Membership = z.infer<typeof membershipSchema>;

@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { Viewer } from "../../http/access.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -6,14 +6,45 @@ import { publishEvent } from "../../realtime/events.ts";
 import { getUser } from "../accounts/service.ts";
 import { runWithClubLock } from "../clubs/lock.ts";
 import type { Club, ClubInput } from "../clubs/schemas.ts";
-import { getClub, getClubRow, insertClub } from "../clubs/service.ts";
+import {
+  getClub,
+  getClubRow,
+  getOpenClubRow,
+  insertClub,
+  publishClubUpdate,
+} from "../clubs/service.ts";
+import type { ClubRow } from "../clubs/tables.ts";
 import { sendNotifications } from "../notifications/send.ts";
-import { findMembership, listActiveMemberIds } from "./queries.ts";
+import { assertActiveMembers, findMembership, listActiveMemberIds } from "./queries.ts";
 import type { Membership } from "./schemas.ts";
-import { memberships, type MembershipRow } from "./tables.ts";
+import { memberships, type MembershipRow, type Role } from "./tables.ts";
+
+export type MembershipKey = { clubId: string; userId: string };
+type Decision = "active" | "rejected";
 
 function toMembership({ clubId, userId, role, status }: MembershipRow): Membership {
   return { clubId, userId, role, status };
+}
+
+async function publishMembershipChange(
+  context: Context,
+  clubId: string,
+  userIds: string[],
+): Promise<void> {
+  await publishEvent(context, { userIds }, { type: "account.updated" });
+  await publishClubUpdate(context, clubId);
+}
+
+export async function updateMembership(
+  context: Context,
+  { clubId, userId }: MembershipKey,
+  changes: Partial<Pick<MembershipRow, "role" | "status">>,
+): Promise<void> {
+  await context.database
+    .update(memberships)
+    .set(changes)
+    .where(and(eq(memberships.clubId, clubId), eq(memberships.userId, userId)));
+  await publishMembershipChange(context, clubId, [userId]);
 }
 
 export async function createClub(
@@ -41,10 +72,13 @@ export async function createClub(
   });
 }
 
-async function notifyManagersOfRequest(context: Context, request: MembershipRow): Promise<void> {
-  const { clubId, userId } = request;
+async function notifyManagersOfRequest(
+  context: Context,
+  club: ClubRow,
+  userId: string,
+): Promise<void> {
+  const clubId = club.id;
   const { name } = await getUser(context, userId);
-  const club = await getClubRow(context, clubId);
   const managerIds = await listActiveMemberIds(context, clubId, "manager");
   await sendNotifications(context, {
     kind: "join_request",
@@ -56,7 +90,6 @@ async function notifyManagersOfRequest(context: Context, request: MembershipRow)
       body: t("members.requestBody", { name, clubName: club.name }),
     }),
   });
-  await publishEvent(context, { clubId, userIds: managerIds }, { type: "club.updated", clubId });
 }
 
 /** A pending or active membership is returned unchanged. */
@@ -66,6 +99,7 @@ export function requestToJoin(
   clubId: string,
 ): Promise<Membership> {
   return runWithClubLock(context, clubId, async (context) => {
+    const club = await getOpenClubRow(context, clubId);
     const current = await findMembership(context, clubId, userId);
     if (current?.status === "active" || current?.status === "pending") {
       return toMembership(current);
@@ -82,17 +116,32 @@ export function requestToJoin(
       .insert(memberships)
       .values(request)
       .onConflictDoUpdate({ target: [memberships.clubId, memberships.userId], set: request });
-    await notifyManagersOfRequest(context, request);
+    await notifyManagersOfRequest(context, club, userId);
+    await publishMembershipChange(context, clubId, [userId]);
     return toMembership(request);
   });
 }
 
-async function notifyOfApproval(context: Context, clubId: string, userId: string): Promise<void> {
+/** Withdraws a pending request or dismisses a rejected one. */
+export function cancelJoinRequest(context: Context, key: MembershipKey): Promise<void> {
+  return runWithClubLock(context, key.clubId, async (context) => {
+    const current = await findMembership(context, key.clubId, key.userId);
+    if (current?.status === "pending" || current?.status === "rejected") {
+      await updateMembership(context, key, { status: "removed" });
+    }
+  });
+}
+
+async function notifyOfApproval(
+  context: Context,
+  clubId: string,
+  userIds: string[],
+): Promise<void> {
   const club = await getClubRow(context, clubId);
   await sendNotifications(context, {
     kind: "membership",
     clubId,
-    userIds: [userId],
+    userIds,
     link: `/${clubId}`,
     getText: (t) => ({
       title: t("members.approvedTitle", { clubName: club.name }),
@@ -101,29 +150,85 @@ async function notifyOfApproval(context: Context, clubId: string, userId: string
   });
 }
 
-/** Repeating the same decision succeeds, so a retry is safe. */
-export function decideJoinRequest(
+/** Skips the users who have no pending request, and returns how many were decided. */
+export function decideJoinRequests(
   context: Context,
-  { clubId, userId }: { clubId: string; userId: string },
-  status: "active" | "rejected",
-): Promise<Membership> {
+  { clubId, userIds }: { clubId: string; userIds: string[] },
+  status: Decision,
+): Promise<number> {
   return runWithClubLock(context, clubId, async (context) => {
-    const current = await findMembership(context, clubId, userId);
-    if (current?.status === status) {
-      return toMembership(current);
-    }
-    if (current?.status !== "pending") {
-      throw new ApiError(409, "request_not_pending", `User ${userId} has no pending join request`);
-    }
-    await context.database
+    const rows = await context.database
       .update(memberships)
       .set({ status })
-      .where(and(eq(memberships.clubId, clubId), eq(memberships.userId, userId)));
+      .where(
+        and(
+          eq(memberships.clubId, clubId),
+          eq(memberships.status, "pending"),
+          inArray(memberships.userId, userIds),
+        ),
+      )
+      .returning({ userId: memberships.userId });
+    const decidedIds = rows.map(({ userId }) => userId);
     if (status === "active") {
-      await notifyOfApproval(context, clubId, userId);
+      await notifyOfApproval(context, clubId, decidedIds);
     }
-    await publishEvent(context, { userIds: [userId] }, { type: "account.updated" });
-    await publishEvent(context, { clubId }, { type: "club.updated", clubId });
-    return toMembership({ ...current, status });
+    await publishMembershipChange(context, clubId, decidedIds);
+    return decidedIds.length;
+  });
+}
+
+/** Repeating the same decision succeeds, so a retry is safe. */
+export async function decideJoinRequest(
+  context: Context,
+  { clubId, userId }: MembershipKey,
+  status: Decision,
+): Promise<Membership> {
+  await decideJoinRequests(context, { clubId, userIds: [userId] }, status);
+  const membership = await findMembership(context, clubId, userId);
+  if (membership?.status !== status) {
+    throw new ApiError(409, "request_not_pending", `User ${userId} has no pending join request`);
+  }
+  return toMembership(membership);
+}
+
+export async function isOnlyManager(context: Context, key: MembershipKey): Promise<boolean> {
+  const managerIds = await listActiveMemberIds(context, key.clubId, "manager");
+  return managerIds.length === 1 && managerIds[0] === key.userId;
+}
+
+/** The caller holds the club lock. */
+export async function assertAnotherManager(context: Context, key: MembershipKey): Promise<void> {
+  if (await isOnlyManager(context, key)) {
+    const message = `User ${key.userId} is the only manager of club ${key.clubId}`;
+    throw new ApiError(409, "last_manager", message);
+  }
+}
+
+async function notifyOfPromotion(context: Context, key: MembershipKey): Promise<void> {
+  const club = await getClubRow(context, key.clubId);
+  await sendNotifications(context, {
+    kind: "membership",
+    clubId: club.id,
+    userIds: [key.userId],
+    link: `/${club.id}/manage`,
+    getText: (t) => ({
+      title: t("members.promotedTitle", { clubName: club.name }),
+      body: t("members.promotedBody"),
+    }),
+  });
+}
+
+export function changeRole(context: Context, key: MembershipKey, role: Role): Promise<Membership> {
+  const { clubId, userId } = key;
+  return runWithClubLock(context, clubId, async (context) => {
+    await assertActiveMembers(context, clubId, [userId]);
+    const current = await findMembership(context, clubId, userId);
+    if (role === "player") {
+      await assertAnotherManager(context, key);
+    } else if (current?.role === "player") {
+      await notifyOfPromotion(context, key);
+    }
+    await updateMembership(context, key, { role });
+    return { clubId, userId, role, status: "active" };
   });
 }
