@@ -3,6 +3,7 @@ import { idColumn, timestampColumn } from "../../db/columns.ts";
 import { users } from "../accounts/tables.ts";
 
 export const MEDIA_TYPES = ["photo", "video", "voice"] as const;
+export type MediaType = (typeof MEDIA_TYPES)[number];
 
 export const media = pgTable(
   "media",
