@@ -1,6 +1,13 @@
 import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { replayResults, type RatedResult, type RatingChange } from "./rules.ts";
+import {
+  calculateRatingDelta,
+  INITIAL_RATING,
+  replayResults,
+  type PlayerState,
+  type RatedResult,
+  type RatingChange,
+} from "./rules.ts";
 import { playerRatings, ratingChanges } from "./tables.ts";
 
 type ReplayStart = { id: string; clubId: string; startsAt: Date };
@@ -31,27 +38,29 @@ async function listRatedResultsFrom(context: Context, start: ReplayStart): Promi
   return rows;
 }
 
-async function getLatestRatings(
+async function getStatesBefore(
   context: Context,
-  clubId: string,
+  start: ReplayStart,
   userIds: string[],
-): Promise<Map<string, number>> {
-  const { rows } = await context.database.execute<{ userId: string; after: number }>(sql`
-    select player.id as "userId", latest.after
+): Promise<Map<string, PlayerState>> {
+  const { rows } = await context.database.execute<PlayerState & { userId: string }>(sql`
+    select player.id as "userId", latest.after as rating, latest.streak
     from unnest(${sql.param(userIds)}::uuid[]) as player(id)
     cross join lateral (
-      select after from ${ratingChanges} where user_id = player.id and club_id = ${clubId}
+      select after, streak from ${ratingChanges}
+      where user_id = player.id and club_id = ${start.clubId}
+        and (starts_at, game_id) < (${start.startsAt}, ${start.id})
       order by starts_at desc, game_id desc limit 1) as latest`);
-  return new Map(rows.map(({ userId, after }) => [userId, after]));
+  return new Map(rows.map(({ userId, ...state }) => [userId, state]));
 }
 
 async function insertChanges(context: Context, changes: RatingChange[]): Promise<void> {
   await context.database.execute(sql`
-    insert into ${ratingChanges} (game_id, user_id, club_id, starts_at, is_win, before, after)
+    insert into ${ratingChanges} (game_id, user_id, club_id, starts_at, is_win, before, after, streak)
     select games.id, change."userId", games.club_id, games.starts_at, change."isWin",
-      change.before, change.after
+      change.before, change.after, change.streak
     from json_to_recordset(${JSON.stringify(changes)})
-      as change("gameId" uuid, "userId" uuid, "isWin" boolean, before int, after int)
+      as change("gameId" uuid, "userId" uuid, "isWin" boolean, before int, after int, streak int)
     join games on games.id = change."gameId"`);
 }
 
@@ -70,10 +79,12 @@ async function rebuildPlayerRatings(
     );
   await context.database.execute(sql`
     insert into ${playerRatings}
-      (club_id, user_id, rating, last_change, win_count, loss_count, form)
+      (club_id, user_id, rating, last_change, win_count, loss_count, streak, longest_win_streak,
+        form)
     select ${clubId}, user_id,
       min(after) filter (where recency = 1), min(after - before) filter (where recency = 1),
       count(*) filter (where is_win), count(*) filter (where not is_win),
+      min(streak) filter (where recency = 1), greatest(max(streak), 0),
       array_agg(is_win order by recency desc) filter (where recency <= 5)
     from (
       select *, row_number() over (
@@ -92,7 +103,18 @@ export async function applyRatingChanges(context: Context, game: ReplayStart): P
   const results = await listRatedResultsFrom(context, game);
   const playerIds = results.flatMap(({ winnerIds, loserIds }) => [...winnerIds, ...loserIds]);
   const userIds = [...new Set([...previousPlayerIds, ...playerIds])];
-  const startRatings = await getLatestRatings(context, game.clubId, userIds);
-  await insertChanges(context, replayResults(startRatings, results));
+  const startStates = await getStatesBefore(context, game, userIds);
+  await insertChanges(context, replayResults(startStates, results));
   await rebuildPlayerRatings(context, game.clubId, userIds);
+}
+
+/** Returns what each winner would gain, from the ratings at the start of `game`. */
+export async function previewRatingDelta(
+  context: Context,
+  game: ReplayStart,
+  { winnerIds, loserIds }: Omit<RatedResult, "gameId">,
+): Promise<number> {
+  const states = await getStatesBefore(context, game, [...winnerIds, ...loserIds]);
+  const getRating = (userId: string): number => states.get(userId)?.rating ?? INITIAL_RATING;
+  return calculateRatingDelta(winnerIds.map(getRating), loserIds.map(getRating));
 }

@@ -15,6 +15,8 @@ export const ratingChanges = pgTable(
     isWin: boolean().notNull(),
     before: integer().notNull(),
     after: integer().notNull(),
+    /** Consecutive equal outcomes up to this result: positive for wins, negative for losses. */
+    streak: integer().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.gameId, table.userId] }),
@@ -37,6 +39,8 @@ export const playerRatings = pgTable(
     lastChange: integer().notNull(),
     winCount: integer().notNull(),
     lossCount: integer().notNull(),
+    streak: integer().notNull(),
+    longestWinStreak: integer().notNull(),
     /** The last five results, oldest first; true is a win. */
     form: boolean().array().notNull(),
   },

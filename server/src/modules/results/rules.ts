@@ -117,3 +117,25 @@ export function validateScore(sport: Sport, input: ScoreInput): Score {
   }
   return { outcome, sets, winnerSide };
 }
+
+export function getOppositeSide(side: Side): Side {
+  return side === "A" ? "B" : "A";
+}
+
+/** Returns "6-4 3-6 [10-8]", with the winner's games first and a match tiebreak in brackets. */
+export function formatSets({ sets, winnerSide }: Score): string {
+  return sets
+    .map(({ a, b, isMatchTiebreak }) => {
+      const text = winnerSide === "A" ? `${a}-${b}` : `${b}-${a}`;
+      return isMatchTiebreak ? `[${text}]` : text;
+    })
+    .join(" ");
+}
+
+export function isSameScore(first: Score, second: Score): boolean {
+  return (
+    first.outcome === second.outcome &&
+    first.winnerSide === second.winnerSide &&
+    formatSets(first) === formatSets(second)
+  );
+}
