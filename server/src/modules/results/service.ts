@@ -3,13 +3,16 @@ import type { Context } from "../../context.ts";
 import type { Member } from "../../http/access.ts";
 import { ApiError, createForbiddenError } from "../../http/errors.ts";
 import { publishEvent } from "../../realtime/events.ts";
+import { recomputeAwards } from "../awards/service.ts";
 import { runWithClubLock } from "../clubs/lock.ts";
 import { getGame, getGameState } from "../games/queries.ts";
 import { isLineupComplete, isResultDue, isSignedUp, type GameState } from "../games/rules.ts";
 import type { Game, Score } from "../games/schemas.ts";
 import { setGameState } from "../games/service.ts";
 import type { Side } from "../games/tables.ts";
+import { settlePredictions } from "../predictions/service.ts";
 import { applyRatingChanges, previewRatingDelta } from "../ratings/service.ts";
+import { advanceTournament } from "../tournaments/progress.ts";
 import { notifyPlayers, type RevisionKind } from "./notifications.ts";
 import { findScore } from "./queries.ts";
 import { countSetsWon, getOppositeSide, isSameScore, validateScore } from "./rules.ts";
@@ -66,7 +69,12 @@ async function applyRevision(
     .insert(resultRevisions)
     .values({ gameId, userId: author.userId, before, after, createdAt: context.clock.getNow() });
   await setGameState(context, game, after ? "result_confirmed" : "scheduled");
+  if (game.tournamentId) {
+    await advanceTournament(context, gameId);
+  }
   await applyRatingChanges(context, game);
+  await settlePredictions(context, gameId);
+  await recomputeAwards(context, clubId, game.startsAt);
   await publishEvent(context, { clubId }, { type: "result.updated", clubId, gameId });
   const updatedGame = await getGame(context, author, gameId);
   await notifyPlayers(context, author, updatedGame, kind);

@@ -6,7 +6,7 @@ import {
   getSuccessBody,
   postResult,
 } from "../../../test/factories.ts";
-import { createGameWithResult } from "../../../test/resultFactories.ts";
+import { createGameWithResult, putResult } from "../../../test/resultFactories.ts";
 import { context, createClient } from "../../../test/testServer.ts";
 import { requestToJoin } from "../members/service.ts";
 
@@ -159,5 +159,22 @@ describe("a player's results", () => {
     const { items } = await getPlayerResource(await createClub(), players[0], "/results");
 
     expect(items).toEqual([]);
+  });
+});
+
+it("moves an award of the previous month to the corrected winner's profile", async () => {
+  const setup = await createClub({ playerCount: 2 });
+  const game = await createGame(setup, {
+    localStartsAt: "2026-12-20T19:00",
+    lineup: setup.players,
+  });
+  await postResult(setup.manager, game, "6-3 6-4");
+
+  await putResult(setup.manager, game, "3-6 4-6");
+
+  expect((await getPlayerResource(setup, setup.players[0])).awards).toEqual([]);
+  expect((await getPlayerResource(setup, setup.players[1])).awards).toContainEqual({
+    category: "most_wins",
+    month: "2026-12",
   });
 });

@@ -1,8 +1,9 @@
-import { and, desc, gte, sql } from "drizzle-orm";
+import { and, desc, eq, gte, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { formatClubDate, formatClubTime, parseLocalTime } from "../../lib/clubTime.ts";
+import { awards } from "../awards/tables.ts";
 import { ratingChanges } from "../ratings/tables.ts";
 import { isPlayerChange, listPairRecords } from "./pairRecords.ts";
 import { listPlayerResults } from "./playerResults.ts";
@@ -11,6 +12,7 @@ import { getStanding, toRankingRow } from "./standings.ts";
 
 const HISTORY_LENGTH = 60;
 const SECTION_LENGTH = 5;
+const MAX_AWARD_COUNT = 3;
 
 const selectRatingHistory = definePreparedQuery((database) =>
   database
@@ -34,6 +36,21 @@ const selectChangeSince = definePreparedQuery((database) =>
     .from(ratingChanges)
     .where(and(isPlayerChange, gte(ratingChanges.startsAt, sql.placeholder("since"))))
     .prepare("select_rating_change_since"),
+);
+
+const selectLatestAwards = definePreparedQuery((database) =>
+  database
+    .select({ category: awards.category, month: awards.month })
+    .from(awards)
+    .where(
+      and(
+        eq(awards.userId, sql.placeholder("userId")),
+        eq(awards.clubId, sql.placeholder("clubId")),
+      ),
+    )
+    .orderBy(desc(awards.month), awards.category)
+    .limit(MAX_AWARD_COUNT)
+    .prepare("select_latest_player_awards"),
 );
 
 async function listRatingHistory(
@@ -64,13 +81,15 @@ export async function getPlayerProfile(
   userId: string,
 ): Promise<PlayerProfile> {
   const standing = await getStanding(context, viewer.clubId, userId);
-  const [monthChange, ratingHistory, opponents, partners, recentResults] = await Promise.all([
-    getMonthChange(context, viewer, userId),
-    listRatingHistory(context, viewer, userId),
-    listPairRecords(context, viewer, { userId, relation: "opponent" }, SECTION_LENGTH),
-    listPairRecords(context, viewer, { userId, relation: "partner" }, SECTION_LENGTH),
-    listPlayerResults(context, viewer, { userId }, SECTION_LENGTH),
-  ]);
+  const [monthChange, ratingHistory, latestAwards, opponents, partners, recentResults] =
+    await Promise.all([
+      getMonthChange(context, viewer, userId),
+      listRatingHistory(context, viewer, userId),
+      selectLatestAwards(context.database).execute({ clubId: viewer.clubId, userId }),
+      listPairRecords(context, viewer, { userId, relation: "opponent" }, SECTION_LENGTH),
+      listPairRecords(context, viewer, { userId, relation: "partner" }, SECTION_LENGTH),
+      listPlayerResults(context, viewer, { userId }, SECTION_LENGTH),
+    ]);
   const { summary } = standing;
   return {
     ...toRankingRow(context, viewer, standing),
@@ -83,6 +102,7 @@ export async function getPlayerProfile(
     },
     monthChange,
     ratingHistory,
+    awards: latestAwards,
     opponents,
     partners,
     recentResults,

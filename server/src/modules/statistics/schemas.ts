@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { clubTimeSchema, createTextSchema, idSchema } from "../../http/validation.ts";
 import { playerSchema } from "../accounts/schemas.ts";
+import { AWARD_CATEGORIES } from "../awards/tables.ts";
 import { scoreSchema, sideSchema } from "../games/schemas.ts";
 
 const formEntrySchema = z.enum(["win", "loss"]).meta({ id: "FormEntry" });
@@ -64,6 +65,9 @@ export const playerProfileSchema = z
     currentStreak: z.object({ outcome: formEntrySchema, length: z.number() }).nullable(),
     monthChange: z.number().describe("The rating change in the club's current month"),
     ratingHistory: z.array(ratingPointSchema).describe("The latest changes, oldest first"),
+    awards: z
+      .array(z.object({ category: z.enum(AWARD_CATEGORIES), month: z.string() }))
+      .describe("The latest awards, newest first"),
     opponents: createPageSchema(pairRecordSchema),
     partners: createPageSchema(pairRecordSchema),
     recentResults: createPageSchema(playerResultSchema),
