@@ -26,6 +26,7 @@ export const collectionQuerySchema = pageQuerySchema.extend({ rarity: raritySche
 export const collectionSchema = createPageSchema(cardSchema)
   .extend({
     owner: playerSchema,
+    canOfferTrade: z.boolean().describe("True for an active member other than the viewer"),
     cardCount: z.number(),
     cardCountByRarity: z.record(raritySchema, z.number()),
     unopenedPackCount: z.number().describe("0 in another member's collection"),
