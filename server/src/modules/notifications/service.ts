@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, not } from "drizzle-orm";
+import { and, eq, inArray, ne, not, sql } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { Viewer } from "../../http/access.ts";
 import { sessions } from "../accounts/tables.ts";
@@ -80,4 +80,13 @@ export function savePushToken(context: Context, viewer: Viewer, pushToken: strin
       .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, viewer.sessionId)));
     await database.update(sessions).set({ pushToken }).where(eq(sessions.id, viewer.sessionId));
   });
+}
+
+export async function deleteNotificationsByKeys(
+  context: Context,
+  deduplicationKeys: string[],
+): Promise<void> {
+  await context.database
+    .delete(notifications)
+    .where(sql`${notifications.deduplicationKey} = any(${sql.param(deduplicationKeys)})`);
 }
