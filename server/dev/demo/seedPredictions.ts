@@ -1,5 +1,9 @@
+import { addHours } from "date-fns";
+import { and, eq, gt, isNull } from "drizzle-orm";
 import type { Context } from "../../src/context.ts";
-import { listUpcomingGames } from "../../src/modules/games/queries.ts";
+import { getGameState } from "../../src/modules/games/queries.ts";
+import { isSignedUp } from "../../src/modules/games/rules.ts";
+import { games } from "../../src/modules/games/tables.ts";
 import { createGame } from "../../src/modules/lineups/service.ts";
 import { topUpCoins } from "../../src/modules/predictions/dueWork.ts";
 import { placePrediction } from "../../src/modules/predictions/stakes.ts";
@@ -61,16 +65,24 @@ export async function seedPredictions(context: Context, demo: DemoClub): Promise
     await seedSettledGame(context, demo, gameIndex);
   }
   await topUpCoins(context);
-  const { items } = await listUpcomingGames(context, demo.manager, {});
-  const openGames = items.filter(
-    (game) => !game.tournamentId && new Date(game.startsAt) > context.clock.getNow(),
-  );
-  for (const [gameIndex, game] of openGames.slice(0, UPCOMING_GAME_COUNT).entries()) {
+  const upcomingGames = await context.database
+    .select({ id: games.id })
+    .from(games)
+    .where(
+      and(
+        eq(games.clubId, demo.club.id),
+        eq(games.state, "scheduled"),
+        isNull(games.tournamentId),
+        gt(games.startsAt, addHours(context.clock.getNow(), 1)),
+      ),
+    )
+    .orderBy(games.startsAt)
+    .limit(UPCOMING_GAME_COUNT);
+  for (const [gameIndex, { id }] of upcomingGames.entries()) {
+    const game = await getGameState(context, id);
     const testLogins = gameIndex === 1 || gameIndex === 3 ? [demo.player, demo.manager] : [];
     const others = demo.members.slice(12 + gameIndex * 4, 16 + gameIndex * 4);
-    const predictors = [...testLogins, ...others].filter(
-      (member) => !game.signups.some(({ userId }) => userId === member.userId),
-    );
+    const predictors = [...testLogins, ...others].filter(({ userId }) => !isSignedUp(game, userId));
     await placeStakes(context, game.id, predictors, gameIndex);
   }
 }
