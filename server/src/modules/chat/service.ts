@@ -2,8 +2,13 @@ import { and, eq, inArray, isNull, sql, type SQL } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { ApiError } from "../../http/errors.ts";
+import { enqueueJob } from "../../jobs/job.ts";
 import { publishEvent, type ServerEvent } from "../../realtime/events.ts";
+import { deleteMediaIfUnattached } from "../media/service.ts";
+import { deleteNotificationsByKeys } from "../notifications/service.ts";
 import { findMessageRow, getAudience, getConversationState } from "./access.ts";
+import { notifyMessageJob } from "./jobs.ts";
+import { getNotificationKey } from "./rules.ts";
 import {
   conversations,
   messages,
@@ -87,7 +92,7 @@ export async function findRepeatedMessage(
   return stored;
 }
 
-/** Appends a message and publishes `message.new`. The caller has checked the sender's access. */
+/** Appends a message and announces it. The caller has checked the sender's access. */
 export function insertMessage(context: Context, input: NewMessage): Promise<MessageRow> {
   return runInTransaction(context, async (context) => {
     const isConversation = eq(conversations.id, input.conversationId);
@@ -120,6 +125,7 @@ export function insertMessage(context: Context, input: NewMessage): Promise<Mess
       messageId: message.id,
       sequence,
     });
+    await enqueueJob(context, notifyMessageJob, { messageId: message.id });
     return message;
   });
 }
@@ -149,7 +155,7 @@ export function markProposalUpdated(context: Context, messageId: string): Promis
   });
 }
 
-/** Erases the content of the matching messages, and of the quotes that replies show of them. */
+/** Erases the content of the matching messages, their quotes in replies and their notifications. */
 function eraseMessages(context: Context, condition: SQL): Promise<void> {
   return runInTransaction(context, async (context) => {
     const { database, clock } = context;
@@ -167,7 +173,7 @@ function eraseMessages(context: Context, condition: SQL): Promise<void> {
         .update(messages)
         .set({ revision })
         .where(inArray(messages.replyToId, erasedIds));
-      await database
+      const erasedRows = await database
         .update(messages)
         .set({
           revision,
@@ -177,15 +183,22 @@ function eraseMessages(context: Context, condition: SQL): Promise<void> {
           replyToId: null,
           deletedAt: clock.getNow(),
         })
-        .where(isErased);
+        .where(isErased)
+        .returning({ id: messages.id });
+      const notificationKeys = erasedRows.map(({ id }) => getNotificationKey(id));
+      await deleteNotificationsByKeys(context, notificationKeys);
       await publishConversationEvent(context, conversationId, { type: "message.deleted" });
     }
   });
 }
 
 /** Does nothing if the message is already deleted. The caller has checked the permission. */
-export function removeMessage(context: Context, messageId: string): Promise<void> {
-  return eraseMessages(context, eq(messages.id, messageId));
+export async function removeMessage(context: Context, messageId: string): Promise<void> {
+  const message = await findMessageRow(context, messageId);
+  await eraseMessages(context, eq(messages.id, messageId));
+  if (message?.mediaId) {
+    await deleteMediaIfUnattached(context, message.mediaId);
+  }
 }
 
 export function deleteUserMessages(context: Context, userId: string): Promise<void> {
