@@ -12,6 +12,23 @@ const MONDAY_REMINDER_TIME = "09:00";
 export const SKIP_REASONS = ["not_below_zero", "not_a_member", "recently_reminded"] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
+export type BalanceState = {
+  isActive: boolean;
+  balance: number;
+  chargedAmount: number;
+  paidAmount: number;
+  remindedOn: string | null;
+};
+
+export type Totals = {
+  owedAmount: number;
+  creditAmount: number;
+  chargedAmount: number;
+  paidAmount: number;
+  debtorCount: number;
+  remindableCount: number;
+};
+
 export function getOppositeKind(kind: EntryKind): EntryKind {
   return kind === "charge" ? "payment" : "charge";
 }
@@ -52,10 +69,7 @@ export function getNextReminderDate(remindedOn: string): string {
 }
 
 /** Returns why the member gets no reminder on the club's date `today`, or null if they get one. */
-export function getSkipReason(
-  member: { balance: number; isActive: boolean; remindedOn: string | null },
-  today: string,
-): SkipReason | null {
+export function getSkipReason(member: BalanceState, today: string): SkipReason | null {
   if (member.balance >= 0) {
     return "not_below_zero";
   }
@@ -75,4 +89,20 @@ export function getLatestMondayReminderTime(now: Date, timeZone: string): Date {
   const monday = formatDate(startOfISOWeek(parseISO(formatClubDate(now, timeZone))));
   const thisWeekTime = getReminderTime(monday);
   return thisWeekTime <= now ? thisWeekTime : getReminderTime(addDaysToDate(monday, -7));
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+export function calculateTotals(members: BalanceState[], today: string): Totals {
+  const debtors = members.filter(({ balance }) => balance < 0);
+  return {
+    owedAmount: sumValues(debtors.map(({ balance }) => -balance)),
+    creditAmount: sumValues(members.map(({ balance }) => Math.max(balance, 0))),
+    chargedAmount: sumValues(members.map(({ chargedAmount }) => chargedAmount)),
+    paidAmount: sumValues(members.map(({ paidAmount }) => paidAmount)),
+    debtorCount: debtors.length,
+    remindableCount: debtors.filter((debtor) => !getSkipReason(debtor, today)).length,
+  };
 }

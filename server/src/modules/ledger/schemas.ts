@@ -112,7 +112,6 @@ export type RecordedEntry = z.infer<typeof recordedEntrySchema>;
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 export type MemberBalance = z.infer<typeof memberBalanceSchema>;
 export type BalanceHistory = z.infer<typeof balanceHistorySchema>;
-export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
 export type BalancePage = z.infer<typeof balancePageSchema>;
 export type BalanceQuery = z.infer<typeof balanceQuerySchema>;
 export type ReminderReport = z.infer<typeof reminderReportSchema>;

@@ -4,7 +4,6 @@ import { getUnreadCount, listInbox } from "./queries.ts";
 import {
   inboxSchema,
   notificationSettingsSchema,
-  pushTokenInputSchema,
   readInputSchema,
   unreadCountSchema,
 } from "./schemas.ts";
@@ -12,7 +11,6 @@ import {
   getNotificationSettings,
   markNotificationsRead,
   saveNotificationSettings,
-  savePushToken,
 } from "./service.ts";
 
 export const notificationRoutes = [
@@ -57,13 +55,5 @@ export const notificationRoutes = [
     body: notificationSettingsSchema,
     response: notificationSettingsSchema,
     handle: ({ context, viewer, body }) => saveNotificationSettings(context, viewer.userId, body),
-  }),
-  defineRoute({
-    method: "put",
-    path: "/me/push-token",
-    summary: "Register the push token of the current session",
-    access: "subscribed",
-    body: pushTokenInputSchema,
-    handle: ({ context, viewer, body }) => savePushToken(context, viewer, body.pushToken),
   }),
 ];

@@ -1,11 +1,6 @@
 import { z } from "zod";
 import { createPageSchema } from "../../http/pagination.ts";
-import {
-  clubTimeSchema,
-  createTextSchema,
-  describeIssue,
-  idSchema,
-} from "../../http/validation.ts";
+import { clubTimeSchema, describeIssue, idSchema } from "../../http/validation.ts";
 import { NOTIFICATION_KINDS } from "./tables.ts";
 
 const kindSchema = z.enum(NOTIFICATION_KINDS).meta({ id: "NotificationKind" });
@@ -45,8 +40,6 @@ export const notificationSettingsSchema = z
       ),
   })
   .meta({ id: "NotificationSettings" });
-
-export const pushTokenInputSchema = z.object({ pushToken: createTextSchema(500) });
 
 export type InboxNotification = z.infer<typeof notificationSchema>;
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

@@ -1,7 +1,5 @@
-import { and, eq, inArray, ne, not, sql } from "drizzle-orm";
-import { runInTransaction, type Context } from "../../context.ts";
-import type { Viewer } from "../../http/access.ts";
-import { sessions } from "../accounts/tables.ts";
+import { and, eq, inArray, not, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
 import type { NotificationSettings } from "./schemas.ts";
 import { isInInbox, notifications, notificationSettings } from "./tables.ts";
 
@@ -69,17 +67,6 @@ export async function saveNotificationSettings(
     .values({ userId, ...settings })
     .onConflictDoUpdate({ target: notificationSettings.userId, set: settings });
   return settings;
-}
-
-/** A token identifies a phone, so it moves from any session that held it on that phone before. */
-export function savePushToken(context: Context, viewer: Viewer, pushToken: string): Promise<void> {
-  return runInTransaction(context, async ({ database }) => {
-    await database
-      .update(sessions)
-      .set({ pushToken: null })
-      .where(and(eq(sessions.pushToken, pushToken), ne(sessions.id, viewer.sessionId)));
-    await database.update(sessions).set({ pushToken }).where(eq(sessions.id, viewer.sessionId));
-  });
 }
 
 export async function deleteNotificationsByKeys(
