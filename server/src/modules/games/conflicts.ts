@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, ne } from "drizzle-orm";
+import { and, eq, gt, inArray, lt, ne, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../http/errors.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
@@ -12,6 +12,15 @@ export type Booking = { id?: string; clubId: string; startsAt: Date; endsAt: Dat
 type Interval = { startsAt: Date; endsAt: Date };
 type PlayerConflict = Interval & { userId: string; name: string; clubId: string };
 
+/** For a query on `games`. It has the form of the court exclusion constraint, to use its index. */
+export function isOverlappingBooking(booking: Booking): SQL | undefined {
+  return and(
+    sql`${games.state} <> 'cancelled'`,
+    sql`tstzrange(${games.startsAt}, ${games.endsAt}) && tstzrange(${booking.startsAt}, ${booking.endsAt})`,
+    booking.id ? ne(games.id, booking.id) : undefined,
+  );
+}
+
 export async function findCourtConflict(
   context: Context,
   booking: Booking & { courtId: string },
@@ -19,15 +28,7 @@ export async function findCourtConflict(
   const [conflict] = await context.database
     .select({ startsAt: games.startsAt, endsAt: games.endsAt })
     .from(games)
-    .where(
-      and(
-        eq(games.courtId, booking.courtId),
-        ne(games.state, "cancelled"),
-        gt(games.endsAt, booking.startsAt),
-        lt(games.startsAt, booking.endsAt),
-        booking.id ? ne(games.id, booking.id) : undefined,
-      ),
-    )
+    .where(and(eq(games.courtId, booking.courtId), isOverlappingBooking(booking)))
     .limit(1);
   return conflict;
 }

@@ -1,11 +1,24 @@
+import { subHours } from "date-fns";
 import type { Role } from "../members/tables.ts";
 import { SIDES, type Format, type GameRow, type Side } from "./tables.ts";
 
 export const GAME_STATUSES = ["open", "full", "played", "result_confirmed", "cancelled"] as const;
 export type GameStatus = (typeof GAME_STATUSES)[number];
 
-export const GAME_ACTIONS = ["sign_up", "withdraw", "enter_result", "correct_result"] as const;
+export const GAME_ACTIONS = [
+  "sign_up",
+  "withdraw",
+  "join_waitlist",
+  "leave_waitlist",
+  "enter_result",
+  "correct_result",
+  "edit",
+  "cancel",
+] as const;
 export type GameAction = (typeof GAME_ACTIONS)[number];
+
+export const MAX_DURATION_MINUTES = 360;
+export const SUGGESTION_WINDOW_HOURS = 24;
 
 export type Slot = { side: Side; slotIndex: number };
 export type LineupEntry = Slot & { userId: string };
@@ -19,6 +32,14 @@ export function getCapacity(format: Format): number {
 
 export function isLineupComplete(game: GameState): boolean {
   return game.signups.length === getCapacity(game.format);
+}
+
+export function countOpenSlots(game: GameState): number {
+  return getCapacity(game.format) - game.signups.length;
+}
+
+export function listPlayerIds(game: GameState): string[] {
+  return game.signups.map(({ userId }) => userId);
 }
 
 export function isSignedUp(game: GameState, userId: string): boolean {
@@ -55,6 +76,15 @@ export function isSignupOpen(game: GameRow, now: Date): boolean {
   return game.state === "scheduled" && game.tournamentId === null && now < game.startsAt;
 }
 
+export function isInSuggestionWindow(game: GameRow, now: Date): boolean {
+  return now >= subHours(game.startsAt, SUGGESTION_WINDOW_HOURS);
+}
+
+/** A tournament moves and removes its own matches. */
+export function isEditable(game: GameRow): boolean {
+  return game.state === "scheduled" && game.tournamentId === null;
+}
+
 /** Tournament days run ahead of schedule, so their matches take a result before they end. */
 export function isResultDue(game: GameRow, role: Role, now: Date): boolean {
   if (game.state !== "scheduled" || game.scoring !== "sets") {
@@ -68,16 +98,21 @@ export function isResultDue(game: GameRow, role: Role, now: Date): boolean {
 
 export function listAllowedActions(
   game: GameState,
-  { userId, role }: { userId: string; role: Role },
+  { userId, role, isWaitlisted }: { userId: string; role: Role; isWaitlisted: boolean },
   now: Date,
 ): GameAction[] {
   const isPlayer = isSignedUp(game, userId);
   const isManager = role === "manager";
+  const canJoin = isSignupOpen(game, now) && !isPlayer;
   const isAllowed: Record<GameAction, boolean> = {
-    sign_up: isSignupOpen(game, now) && !isPlayer && !isLineupComplete(game),
+    sign_up: canJoin && !isLineupComplete(game),
     withdraw: isSignupOpen(game, now) && isPlayer,
+    join_waitlist: canJoin && isLineupComplete(game) && !isWaitlisted,
+    leave_waitlist: canJoin && isLineupComplete(game) && isWaitlisted,
     enter_result: (isPlayer || isManager) && isLineupComplete(game) && isResultDue(game, role, now),
     correct_result: isManager && game.state === "result_confirmed",
+    edit: isManager && isEditable(game),
+    cancel: isManager && isEditable(game),
   };
   return GAME_ACTIONS.filter((action) => isAllowed[action]);
 }

@@ -8,7 +8,7 @@ import { assertActiveMembers } from "../members/queries.ts";
 import { assertCourtFree, assertPlayersFree } from "./conflicts.ts";
 import { findFreeSlot, type GameState } from "./rules.ts";
 import type { LineupInput } from "./schemas.ts";
-import { games, signups, type GameRow, type Side } from "./tables.ts";
+import { games, signups, waitlistEntries, type GameRow, type Side } from "./tables.ts";
 
 // The caller of each function here holds the club lock.
 
@@ -55,17 +55,39 @@ export async function deleteSignup(
     .where(and(eq(signups.gameId, gameId), eq(signups.userId, userId)));
 }
 
+export async function deleteWaitlistEntries(
+  context: Context,
+  gameId: string,
+  userIds: string[],
+): Promise<void> {
+  await context.database
+    .delete(waitlistEntries)
+    .where(and(eq(waitlistEntries.gameId, gameId), inArray(waitlistEntries.userId, userIds)));
+}
+
+export async function insertWaitlistEntry(
+  context: Context,
+  gameId: string,
+  userId: string,
+): Promise<void> {
+  await context.database.insert(waitlistEntries).values({ gameId, userId }).onConflictDoNothing();
+}
+
+export function assertDistinctPlayers(lineup: LineupInput): void {
+  if (new Set(lineup.map(({ userId }) => userId)).size < lineup.length) {
+    throw new ApiError(422, "duplicate_player", "signups lists a user twice", { field: "signups" });
+  }
+}
+
 export async function insertLineup(
   context: Context,
-  emptyGame: GameState,
+  initialGame: GameState,
   lineup: LineupInput,
 ): Promise<GameState> {
   const userIds = lineup.map(({ userId }) => userId);
-  if (new Set(userIds).size < userIds.length) {
-    throw new ApiError(422, "duplicate_player", "signups lists a user twice", { field: "signups" });
-  }
-  await assertActiveMembers(context, emptyGame.clubId, userIds);
-  let game = emptyGame;
+  assertDistinctPlayers(lineup);
+  await assertActiveMembers(context, initialGame.clubId, userIds);
+  let game = initialGame;
   for (const entry of lineup) {
     game = await insertSignup(context, game, entry);
   }
@@ -104,6 +126,16 @@ export async function setGameState(
       .where(eq(signups.gameId, game.id));
   }
   await publishGameUpdate(context, game);
+}
+
+export async function updateGameFields(
+  context: Context,
+  gameId: string,
+  fields: Partial<
+    Pick<GameRow, "levelMin" | "levelMax" | "format" | "feeAmount" | "isEdited" | "scheduleId">
+  >,
+): Promise<void> {
+  await context.database.update(games).set(fields).where(eq(games.id, gameId));
 }
 
 /** Moves a game with its signups, and throws 409 if the court or a player has an overlapping game. */

@@ -8,11 +8,17 @@ import {
   getCapacity,
   getGameStatus,
   isLevelInRange,
+  isSignedUp,
   listAllowedActions,
   type Slot,
 } from "./rules.ts";
 import type { Game, Score } from "./schemas.ts";
 import { games, type GameRow } from "./tables.ts";
+
+/** For a query on `games`. */
+export const hasOpenSlot = sql<boolean>`(
+  (select count(*) from signups where game_id = games.id)
+    < case games.format when 'singles' then 2 else 4 end)`;
 
 /** Selects a `GameViewRow` from `games`. The query takes the placeholder `viewerId`. */
 export const gameViewColumns = {
@@ -26,6 +32,8 @@ export const gameViewColumns = {
   result: sql<Score | null>`(
     select json_build_object('outcome', outcome, 'sets', sets, 'winnerSide', winner_side)
     from results where game_id = games.id)`,
+  waitlistUserIds: sql<string[]>`array(
+    select user_id::text from waitlist_entries where game_id = games.id order by sequence_number)`,
   isViewerBusy: sql<boolean>`exists (
     select from signups where user_id = ${sql.placeholder("viewerId")} and is_active
       and signups.ends_at > games.starts_at and signups.starts_at < games.ends_at)`,
@@ -35,17 +43,21 @@ export type GameViewRow = GameRow & {
   courtName: string;
   signups: (PlayerRow & Slot)[];
   result: Score | null;
+  waitlistUserIds: string[];
   isViewerBusy: boolean;
 };
 
 export function toGame(context: Context, viewer: Member, row: GameViewRow): Game {
   const now = context.clock.getNow();
-  const allowedActions = listAllowedActions(row, viewer, now);
+  const waitlistIndex = row.waitlistUserIds.indexOf(viewer.userId);
+  const isWaitlisted = waitlistIndex >= 0;
+  const allowedActions = listAllowedActions(row, { ...viewer, isWaitlisted }, now);
   const isViewerLevelInRange = isLevelInRange(row, viewer.level);
   return {
     id: row.id,
     clubId: row.clubId,
     tournamentId: row.tournamentId,
+    scheduleId: row.scheduleId,
     status: getGameStatus(row, now),
     startsAt: formatClubTime(row.startsAt, viewer.timeZone),
     endsAt: formatClubTime(row.endsAt, viewer.timeZone),
@@ -61,7 +73,10 @@ export function toGame(context: Context, viewer: Member, row: GameViewRow): Game
       side: signup.side,
       slotIndex: signup.slotIndex,
     })),
+    waitlistCount: row.waitlistUserIds.length,
+    viewerWaitlistPosition: isWaitlisted ? waitlistIndex + 1 : null,
     result: row.result,
+    isViewerPlaying: isSignedUp(row, viewer.userId),
     isViewerLevelInRange,
     isFitForViewer: allowedActions.includes("sign_up") && isViewerLevelInRange && !row.isViewerBusy,
     allowedActions,

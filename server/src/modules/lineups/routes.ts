@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { defineRoute } from "../../http/route.ts";
-import { gameInputSchema, gameSchema, sideSchema } from "../games/schemas.ts";
+import { gameInputSchema, gameSchema, gameUpdateSchema, sideSchema } from "../games/schemas.ts";
 import { gameScope } from "../games/scope.ts";
-import { createGame, signUpForGame, withdrawFromGame } from "./service.ts";
+import { gameDetailSchema, getGameDetail } from "./detail.ts";
+import { cancelGame, createGame, updateGame } from "./service.ts";
+import { joinWaitlist, leaveWaitlist, signUpForGame, withdrawFromGame } from "./signups.ts";
 
 export const lineupRoutes = [
   defineRoute({
@@ -14,6 +16,34 @@ export const lineupRoutes = [
     response: gameSchema,
     status: 201,
     handle: ({ context, viewer, body }) => createGame(context, viewer, body),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/games/{gameId}",
+    summary: "Get a game with its waitlist, weather and odds",
+    access: "member",
+    scope: gameScope,
+    response: gameDetailSchema,
+    handle: ({ context, viewer, params }) => getGameDetail(context, viewer, params.gameId),
+  }),
+  defineRoute({
+    method: "put",
+    path: "/games/{gameId}",
+    summary: "Edit a game or its lineup",
+    access: "manager",
+    scope: gameScope,
+    body: gameUpdateSchema,
+    response: gameSchema,
+    handle: ({ context, viewer, params, body }) => updateGame(context, viewer, params.gameId, body),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/games/{gameId}/cancellation",
+    summary: "Cancel a game",
+    access: "manager",
+    scope: gameScope,
+    response: gameSchema,
+    handle: ({ context, viewer, params }) => cancelGame(context, viewer, params.gameId),
   }),
   defineRoute({
     method: "post",
@@ -35,5 +65,24 @@ export const lineupRoutes = [
     scope: gameScope,
     response: gameSchema,
     handle: ({ context, viewer, params }) => withdrawFromGame(context, viewer, params.gameId),
+  }),
+  defineRoute({
+    method: "post",
+    path: "/games/{gameId}/waitlist",
+    summary: "Join the waitlist of a full game",
+    access: "member",
+    scope: gameScope,
+    response: gameSchema,
+    status: 201,
+    handle: ({ context, viewer, params }) => joinWaitlist(context, viewer, params.gameId),
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/games/{gameId}/waitlist/me",
+    summary: "Leave the waitlist",
+    access: "member",
+    scope: gameScope,
+    response: gameSchema,
+    handle: ({ context, viewer, params }) => leaveWaitlist(context, viewer, params.gameId),
   }),
 ];

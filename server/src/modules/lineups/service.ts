@@ -1,70 +1,99 @@
-import { addMinutes } from "date-fns";
+import { addMinutes, isEqual } from "date-fns";
 import type { Context } from "../../context.ts";
 import type { Member } from "../../http/access.ts";
 import { ApiError } from "../../http/errors.ts";
 import { parseLocalTime } from "../../lib/clubTime.ts";
 import { runWithClubLock } from "../clubs/lock.ts";
-import { findGameState, getGame, getGameState } from "../games/queries.ts";
-import { getCapacity, isSignedUp, isSignupOpen } from "../games/rules.ts";
-import type { Game, GameInput } from "../games/schemas.ts";
-import { deleteSignup, insertGame, insertSignup, publishGameUpdate } from "../games/service.ts";
-import type { GameRow, Side } from "../games/tables.ts";
+import { announceGames, notifyOfGame } from "../games/notifications.ts";
+import { findGameState, getGame } from "../games/queries.ts";
+import { getCapacity, isLineupComplete, listPlayerIds, type GameState } from "../games/rules.ts";
+import type { Game, GameInput, GameUpdate, LineupInput } from "../games/schemas.ts";
+import { insertGame, updateGameFields } from "../games/service.ts";
+import type { GameRow } from "../games/tables.ts";
+import { applyGameCancellation, applyGameChange, type GameChange } from "./changes.ts";
+import { runGameChange } from "./signups.ts";
 
-function assertSignupOpen(game: GameRow, now: Date): void {
-  if (!isSignupOpen(game, now)) {
-    throw new ApiError(
-      409,
-      "signup_closed",
-      `Sign-up and withdrawal for game ${game.id} are closed`,
-    );
-  }
+function toGameChange(input: GameUpdate, timeZone: string, lineup: LineupInput): GameChange {
+  const { courtId, levelMin, levelMax, format, feeAmount = null } = input;
+  const startsAt = parseLocalTime(input.localStartsAt, timeZone);
+  const endsAt = addMinutes(startsAt, input.durationMin);
+  return { startsAt, endsAt, courtId, levelMin, levelMax, format, feeAmount, lineup };
 }
 
 /** A start in the past records a game that was already played, so it needs a complete lineup. */
+function assertStartAllowed(context: Context, { startsAt, lineup, format }: GameChange): void {
+  if (startsAt <= context.clock.getNow() && lineup.length < getCapacity(format)) {
+    const message = `The start ${startsAt.toISOString()} is in the past and signups is incomplete`;
+    throw new ApiError(422, "start_in_past", message, { field: "localStartsAt" });
+  }
+}
+
+function assertEditable(game: GameRow): void {
+  if (game.tournamentId) {
+    const message = `Game ${game.id} is a match of tournament ${game.tournamentId}`;
+    throw new ApiError(409, "game_in_tournament", message);
+  }
+  if (game.state === "result_confirmed") {
+    throw new ApiError(409, "game_has_result", `Game ${game.id} has a result; void it first`);
+  }
+  if (game.state === "cancelled") {
+    throw new ApiError(409, "game_is_cancelled", `Game ${game.id} is cancelled`);
+  }
+}
+
+async function notifyOfNewGame(
+  context: Context,
+  game: GameState,
+  managerId: string,
+): Promise<void> {
+  const playerIds = listPlayerIds(game);
+  const userIds = playerIds.filter((userId) => userId !== managerId);
+  await notifyOfGame(context, game, { message: "added", userIds });
+  if (!isLineupComplete(game)) {
+    await announceGames(context, [game], [managerId, ...playerIds]);
+  }
+}
+
 export function createGame(context: Context, manager: Member, input: GameInput): Promise<Game> {
-  const { localStartsAt, durationMin, signups = [], ...fields } = input;
-  const { clubId } = manager;
-  const startsAt = parseLocalTime(localStartsAt, manager.timeZone);
-  const endsAt = addMinutes(startsAt, durationMin);
+  const { clubId, timeZone } = manager;
+  const change = toGameChange(input, timeZone, input.signups ?? []);
   return runWithClubLock(context, clubId, async (context) => {
     if (input.id && (await findGameState(context, input.id))) {
       return getGame(context, manager, input.id);
     }
-    if (startsAt <= context.clock.getNow() && signups.length < getCapacity(input.format)) {
-      const message = `localStartsAt ${localStartsAt} is in the past and signups is incomplete`;
-      throw new ApiError(422, "start_in_past", message, { field: "localStartsAt" });
+    assertStartAllowed(context, change);
+    const { lineup, ...fields } = change;
+    const game = await insertGame(context, { ...fields, id: input.id, clubId }, lineup);
+    if (game.startsAt > context.clock.getNow()) {
+      await notifyOfNewGame(context, game, manager.userId);
     }
-    const game = await insertGame(context, { ...fields, clubId, startsAt, endsAt }, signups);
     return getGame(context, manager, game.id);
   });
 }
 
-/** Signing up twice succeeds and changes nothing, so a retry is safe. */
-export function signUpForGame(
+export function updateGame(
   context: Context,
-  viewer: Member,
+  manager: Member,
   gameId: string,
-  side?: Side,
+  input: GameUpdate,
 ): Promise<Game> {
-  return runWithClubLock(context, viewer.clubId, async (context) => {
-    const game = await getGameState(context, gameId);
-    if (!isSignedUp(game, viewer.userId)) {
-      assertSignupOpen(game, context.clock.getNow());
-      await insertSignup(context, game, { userId: viewer.userId, side });
-      await publishGameUpdate(context, game);
+  return runGameChange(context, manager, gameId, async (context, game) => {
+    assertEditable(game);
+    const change = toGameChange(input, manager.timeZone, input.signups ?? game.signups);
+    if (!isEqual(change.startsAt, game.startsAt)) {
+      assertStartAllowed(context, change);
     }
-    return getGame(context, viewer, gameId);
+    await updateGameFields(context, gameId, { isEdited: true });
+    await applyGameChange(context, game, change, manager.userId);
   });
 }
 
-export function withdrawFromGame(context: Context, viewer: Member, gameId: string): Promise<Game> {
-  return runWithClubLock(context, viewer.clubId, async (context) => {
-    const game = await getGameState(context, gameId);
-    if (isSignedUp(game, viewer.userId)) {
-      assertSignupOpen(game, context.clock.getNow());
-      await deleteSignup(context, gameId, viewer.userId);
-      await publishGameUpdate(context, game);
+/** Cancelling twice succeeds, so a retry is safe. */
+export function cancelGame(context: Context, manager: Member, gameId: string): Promise<Game> {
+  return runGameChange(context, manager, gameId, async (context, game) => {
+    if (game.state !== "cancelled") {
+      assertEditable(game);
+      await applyGameCancellation(context, game, manager.userId);
     }
-    return getGame(context, viewer, gameId);
   });
 }

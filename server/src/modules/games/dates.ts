@@ -1,0 +1,16 @@
+import { addDays, format, getDay, parseISO } from "date-fns";
+
+/** `date` and the result are calendar dates, such as `2027-01-12`. */
+export function addCalendarDays(date: string, dayCount: number): string {
+  return format(addDays(parseISO(date), dayCount), "yyyy-MM-dd");
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return getDay(parseISO(date));
+}
+
+/** Returns the month before that of `date`, as `2026-12`. */
+export function getPreviousMonth(date: string): string {
+  return addCalendarDays(`${date.slice(0, 7)}-01`, -1).slice(0, 7);
+}
