@@ -11,7 +11,7 @@ import { getMoment } from "./queries.ts";
 import type { Moment, MomentInput } from "./schemas.ts";
 import { moments } from "./tables.ts";
 
-export function publishFeedUpdate(context: Context, clubId: string): Promise<void> {
+function publishFeedUpdate(context: Context, clubId: string): Promise<void> {
   return publishEvent(context, { clubId }, { type: "feed.updated", clubId });
 }
 

@@ -29,5 +29,3 @@ export const moments = pgTable(
     index().on(table.gameId),
   ],
 );
-
-export type MomentRow = typeof moments.$inferSelect;

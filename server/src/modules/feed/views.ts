@@ -62,7 +62,7 @@ export function toLinkedGame(context: Context, viewer: Member, row: LinkedGameRo
   };
 }
 
-export function listMomentActions(viewer: Member, uploaderId: string): Moment["allowedActions"] {
+function listMomentActions(viewer: Member, uploaderId: string): Moment["allowedActions"] {
   if (viewer.userId === uploaderId) {
     return ["delete"];
   }

@@ -26,6 +26,17 @@ const RECORDING_FORMATS = [MP4, QTFF, WEBM];
 /** A WebM header's duration may include the last packet, whose own duration is not stored. */
 const MAX_MISSING_DURATION_SEC = 0.5;
 
+async function countPacketBytes(
+  track: InputTrack,
+  options: { metadataOnly: boolean },
+): Promise<number> {
+  let byteCount = 0;
+  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, options)) {
+    byteCount += options.metadataOnly ? packet.byteLength : packet.data.length;
+  }
+  return byteCount;
+}
+
 /** A truncated file keeps its header, which then describes packets that are not there. */
 async function assertComplete(
   input: Input,
@@ -33,11 +44,15 @@ async function assertComplete(
   durationSec: number,
 ): Promise<void> {
   const declaredDurationSec = (await input.getDurationFromMetadata(tracks)) ?? durationSec;
-  const lastPackets = await Promise.all(
-    tracks.map((track) => new EncodedPacketSink(track).getPacket(Infinity)),
-  );
-  if (lastPackets.includes(null) || declaredDurationSec - durationSec > MAX_MISSING_DURATION_SEC) {
+  if (declaredDurationSec - durationSec > MAX_MISSING_DURATION_SEC) {
     throw createDamagedFileError();
+  }
+  for (const track of tracks) {
+    const expectedByteCount = await countPacketBytes(track, { metadataOnly: true });
+    const byteCount = await countPacketBytes(track, { metadataOnly: false });
+    if (byteCount === 0 || byteCount < expectedByteCount) {
+      throw createDamagedFileError();
+    }
   }
 }
 

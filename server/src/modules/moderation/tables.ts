@@ -5,9 +5,11 @@ import { users } from "../accounts/tables.ts";
 import { clubs } from "../clubs/tables.ts";
 
 export const CONTENT_KINDS = ["message", "moment"] as const;
-export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 export const REPORT_REASONS = ["harassment", "inappropriate", "privacy", "spam", "other"] as const;
+
+export const REPORT_DECISIONS = ["removed", "dismissed"] as const;
+export type ReportDecision = (typeof REPORT_DECISIONS)[number];
 
 /** A block applies in every club that the two users share. */
 export const blocks = pgTable(
@@ -42,7 +44,7 @@ export const reports = pgTable(
     /** The id of a message or a moment. A report holds no copy, so deleted content stays deleted. */
     contentId: uuid().notNull(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
-    status: text({ enum: ["open", "removed", "dismissed"] })
+    status: text({ enum: ["open", ...REPORT_DECISIONS] })
       .notNull()
       .default("open"),
     createdAt: timestampColumn().notNull(),
@@ -52,5 +54,3 @@ export const reports = pgTable(
     index().on(table.clubId, table.status, table.createdAt, table.id),
   ],
 );
-
-export type ReportRow = typeof reports.$inferSelect;

@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
-import { definePreparedQuery } from "../../db/database.ts";
+import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { clubTimeSchema } from "../../http/validation.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
@@ -75,6 +75,17 @@ function toProposal(
     gameId: row.gameId,
     allowedActions: listProposalActions(row, viewer.userId, now),
   };
+}
+
+export async function getProposal(
+  context: Context,
+  viewer: Member,
+  messageId: string,
+): Promise<Proposal> {
+  const rows = await selectProposalsByMessageIds(context.database).execute({
+    messageIds: [messageId],
+  });
+  return toProposal(context, viewer, getOnlyRow(rows));
 }
 
 /** The map is keyed by message id. The caller has checked that `viewer` may read the messages. */
