@@ -1,8 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Member } from "../../http/access.ts";
-import { formatClubDate } from "../../lib/clubTime.ts";
-import { getPreviousMonth } from "./dates.ts";
+import { getClubMonth, shiftMonth } from "../monthly-work/months.ts";
 import { isInSuggestionWindow } from "./rules.ts";
 import type { GameCard } from "./schemas.ts";
 import { gameViewColumns, toGame, type GameViewRow } from "./views.ts";
@@ -32,7 +31,7 @@ type CardParameters = { clubId: string; viewerId: string; now: Date; awardMonth:
 
 export function getCardParameters(context: Context, viewer: Member): CardParameters {
   const now = context.clock.getNow();
-  const awardMonth = getPreviousMonth(formatClubDate(now, viewer.timeZone));
+  const awardMonth = shiftMonth(getClubMonth(now, viewer.timeZone), -1);
   return { clubId: viewer.clubId, viewerId: viewer.userId, now, awardMonth };
 }
 

@@ -9,8 +9,3 @@ export function addCalendarDays(date: string, dayCount: number): string {
 export function getWeekday(date: string): number {
   return getDay(parseISO(date));
 }
-
-/** Returns the month before that of `date`, as `2026-12`. */
-export function getPreviousMonth(date: string): string {
-  return addCalendarDays(`${date.slice(0, 7)}-01`, -1).slice(0, 7);
-}

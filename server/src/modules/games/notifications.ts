@@ -1,7 +1,6 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
-import type { Language } from "../../i18n/languages.ts";
 import { formatGameTime } from "../../i18n/translate.ts";
 import { users } from "../accounts/tables.ts";
 import { clubs, courts } from "../clubs/tables.ts";
@@ -59,20 +58,19 @@ export async function sendGameMessage(
       .innerJoin(clubs, eq(clubs.id, courts.clubId))
       .where(eq(courts.id, game.courtId)),
   );
-  const getValues = (language: Language): Record<string, string> => ({
-    ...names,
-    time: formatGameTime(game.startsAt, timeZone, language),
-    levelMin: game.levelMin.toFixed(1),
-    levelMax: game.levelMax.toFixed(1),
-  });
+  const levels = { levelMin: game.levelMin.toFixed(1), levelMax: game.levelMax.toFixed(1) };
   await sendNotifications(context, {
     ...input,
     kind: KIND_BY_MESSAGE[message],
     clubId: game.clubId,
-    getText: (t, language) => ({
-      title: t(`games.notifications.${message}.title`, getValues(language)),
-      body: t(`games.notifications.${message}.body`, getValues(language)),
-    }),
+    getText: (t, language) => {
+      const time = formatGameTime(game.startsAt, timeZone, language);
+      const values = { ...names, ...levels, time };
+      return {
+        title: t(`games.notifications.${message}.title`, values),
+        body: t(`games.notifications.${message}.body`, values),
+      };
+    },
   });
 }
 

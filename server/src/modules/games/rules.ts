@@ -110,7 +110,7 @@ export function listAllowedActions(
     join_waitlist: canJoin && isLineupComplete(game) && !isWaitlisted,
     leave_waitlist: canJoin && isLineupComplete(game) && isWaitlisted,
     enter_result: (isPlayer || isManager) && isLineupComplete(game) && isResultDue(game, role, now),
-    correct_result: isManager && game.state === "result_confirmed",
+    correct_result: isManager && game.state === "result_confirmed" && game.scoring === "sets",
     edit: isManager && isEditable(game),
     cancel: isManager && isEditable(game),
   };

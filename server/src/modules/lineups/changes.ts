@@ -128,7 +128,7 @@ export async function applyGameCancellation(
   managerId: string,
 ): Promise<void> {
   await setGameState(context, game, "cancelled");
-  await refundGamePredictions(context, game.id, "game_cancelled");
+  await refundGamePredictions(context, game.id);
   await syncGameFees(context, game.id);
   const userIds = [...listPlayerIds(game), ...(await listWaitlistUserIds(context, game.id))];
   await notifyOfGame(context, game, {

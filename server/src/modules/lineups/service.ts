@@ -10,6 +10,7 @@ import { getCapacity, isLineupComplete, listPlayerIds, type GameState } from "..
 import type { Game, GameInput, GameUpdate, LineupInput } from "../games/schemas.ts";
 import { insertGame, updateGameFields } from "../games/service.ts";
 import type { GameRow } from "../games/tables.ts";
+import { syncGameFees } from "../ledger/fees.ts";
 import { applyGameCancellation, applyGameChange, type GameChange } from "./changes.ts";
 import { runGameChange } from "./signups.ts";
 
@@ -66,6 +67,8 @@ export function createGame(context: Context, manager: Member, input: GameInput):
     const game = await insertGame(context, { ...fields, id: input.id, clubId }, lineup);
     if (game.startsAt > context.clock.getNow()) {
       await notifyOfNewGame(context, game, manager.userId);
+    } else if (game.feeAmount) {
+      await syncGameFees(context, game.id);
     }
     return getGame(context, manager, game.id);
   });
