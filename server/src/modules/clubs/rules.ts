@@ -4,6 +4,8 @@ import { normalizeTypedValue } from "../../lib/typedText.ts";
 const INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const INVITE_CODE_LENGTH = 8;
 
+export const CURRENCIES = Intl.supportedValuesOf("currency");
+
 export function generateInviteCode(getRandomIndex: (length: number) => number): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, () =>
     INVITE_CODE_ALPHABET.charAt(getRandomIndex(INVITE_CODE_ALPHABET.length)),

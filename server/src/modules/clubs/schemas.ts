@@ -6,11 +6,10 @@ import {
   idSchema,
 } from "../../http/validation.ts";
 import { normalizeSearchText } from "../../lib/typedText.ts";
-import { addDefaultScheme, isTimeZone } from "./rules.ts";
+import { addDefaultScheme, CURRENCIES, isTimeZone } from "./rules.ts";
 import { SPORTS } from "./tables.ts";
 
 const MAX_COURT_COUNT = 50;
-const CURRENCIES = Intl.supportedValuesOf("currency");
 const httpsUrlSchema = z.url({ protocol: /^https$/, hostname: z.regexes.domain });
 
 export const sportSchema = z.enum(SPORTS).meta({ id: "Sport" });
@@ -39,6 +38,7 @@ export const clubSchema = z
     courts: z.array(courtSchema),
     timeZone: z.string(),
     currency: z.string(),
+    currencyDecimals: z.number(),
     paymentLink: z.string().nullable(),
     inviteCode: z.string(),
     inviteUrl: z.string(),
@@ -64,6 +64,11 @@ function createCourtListSchema<Item extends z.ZodType>(
       (items) => new Set(items.map(getName).map(normalizeSearchText)).size === items.length,
       describeIssue("duplicate_court_name", "must not repeat a name"),
     );
+}
+
+function hasDistinctIds(courts: { id?: string }[]): boolean {
+  const ids = courts.flatMap(({ id }) => id ?? []);
+  return new Set(ids).size === ids.length;
 }
 
 const courtNameSchema = createTextSchema(40);
@@ -99,7 +104,9 @@ export const clubChangesSchema = clubFieldsSchema
     courts: createCourtListSchema(
       z.object({ id: idSchema.optional(), name: courtNameSchema }),
       ({ name }) => name,
-    ).describe("All courts in order. One without an id is added, and one left out is removed"),
+    )
+      .refine(hasDistinctIds, "must not repeat an id")
+      .describe("All courts in order. One without an id is added, and one left out is removed"),
   })
   .partial();
 

@@ -1,5 +1,6 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { getCurrencyDecimals } from "../../lib/money.ts";
 import type { Club, ClubLocation, ClubPreview, Court } from "./schemas.ts";
 import { clubs, type ClubRow } from "./tables.ts";
 
@@ -31,6 +32,7 @@ export function toClub(context: Context, row: ClubViewRow): Club {
     courts: row.courts,
     timeZone: row.timeZone,
     currency: row.currency,
+    currencyDecimals: getCurrencyDecimals(row.currency),
     paymentLink: row.paymentLink,
     inviteCode: row.inviteCode,
     inviteUrl: `${context.config.PUBLIC_URL}/club/${row.inviteCode}`,

@@ -95,6 +95,14 @@ export async function listActiveMemberIds(
   return rows.map(({ userId }) => userId);
 }
 
+export async function listPendingUserIds(context: Context, clubId: string): Promise<string[]> {
+  const rows = await context.database
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.clubId, clubId), eq(memberships.status, "pending")));
+  return rows.map(({ userId }) => userId);
+}
+
 /** Guards user ids that arrive in a request body. */
 export async function assertActiveMembers(
   context: Context,

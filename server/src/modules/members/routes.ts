@@ -3,6 +3,7 @@ import { createPageSchema } from "../../http/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import { clubInputSchema, clubSchema } from "../clubs/schemas.ts";
 import { getClubRowByInviteCode } from "../clubs/service.ts";
+import { getOverview, overviewSchema } from "./overview.ts";
 import { listJoinRequests, listMembers } from "./queries.ts";
 import {
   clubMemberSchema,
@@ -117,5 +118,13 @@ export const memberRoutes = [
     body: z.object({ role: roleSchema }),
     response: membershipSchema,
     handle: ({ context, params, body }) => changeRole(context, params, body.role),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/clubs/{clubId}/overview",
+    summary: "Count what awaits a manager",
+    access: "manager",
+    response: overviewSchema,
+    handle: ({ context, viewer }) => getOverview(context, viewer.clubId),
   }),
 ];

@@ -15,6 +15,7 @@ import {
 } from "../clubs/service.ts";
 import type { ClubRow } from "../clubs/tables.ts";
 import { sendNotifications } from "../notifications/send.ts";
+import { deleteNotificationsByKeys } from "../notifications/service.ts";
 import { assertActiveMembers, findMembership, listActiveMemberIds } from "./queries.ts";
 import type { Membership } from "./schemas.ts";
 import { memberships, type MembershipRow, type Role } from "./tables.ts";
@@ -72,6 +73,11 @@ export async function createClub(
   });
 }
 
+function getRequestNotificationKey({ clubId, userId }: MembershipKey): string {
+  return `join_request:${clubId}:${userId}`;
+}
+
+/** Replaces the notifications of the user's earlier request. */
 async function notifyManagersOfRequest(
   context: Context,
   club: ClubRow,
@@ -80,8 +86,11 @@ async function notifyManagersOfRequest(
   const clubId = club.id;
   const { name } = await getUser(context, userId);
   const managerIds = await listActiveMemberIds(context, clubId, "manager");
+  const deduplicationKey = getRequestNotificationKey({ clubId, userId });
+  await deleteNotificationsByKeys(context, [deduplicationKey]);
   await sendNotifications(context, {
     kind: "join_request",
+    deduplicationKey,
     clubId,
     userIds: managerIds,
     link: `/${clubId}/members`,
@@ -122,9 +131,10 @@ export function requestToJoin(
   });
 }
 
-/** Withdraws a pending request or dismisses a rejected one. */
+/** Withdraws a pending request or dismisses a rejected one, and deletes the managers' notifications. */
 export function cancelJoinRequest(context: Context, key: MembershipKey): Promise<void> {
   return runWithClubLock(context, key.clubId, async (context) => {
+    await deleteNotificationsByKeys(context, [getRequestNotificationKey(key)]);
     const current = await findMembership(context, key.clubId, key.userId);
     if (current?.status === "pending" || current?.status === "rejected") {
       await updateMembership(context, key, { status: "removed" });
