@@ -5,9 +5,9 @@ import { groupByKey } from "../../lib/collections.ts";
 import { toPlayer } from "../accounts/players.ts";
 import { listActiveMemberIds } from "../members/queries.ts";
 import { sendNotifications, type NotificationInput } from "../notifications/send.ts";
-import { getItem } from "./rules/arrays.ts";
 import {
   findNextMatch,
+  listEntrantPlayers,
   listMatchUserIds,
   type BookedMatch,
   type TournamentState,
@@ -95,8 +95,7 @@ export function notifyChampion(
   tournament: TournamentState,
   entrantIndex: number,
 ): Promise<void> {
-  const userIds = getItem(tournament.entrants, entrantIndex);
-  const players = tournament.players.filter(({ userId }) => userIds.includes(userId));
+  const players = listEntrantPlayers(tournament, entrantIndex);
   return sendTournamentNotifications(context, tournament, {
     userIds: tournament.entrants.flat(),
     getBody: (t, language) => {

@@ -115,6 +115,11 @@ export function listUserIds(entrants: string[][], entrantIndexes: number[]): str
   return entrantIndexes.flatMap((entrantIndex) => getItem(entrants, entrantIndex));
 }
 
+export function listEntrantPlayers(tournament: TournamentState, entrantIndex: number): PlayerRow[] {
+  const userIds = getItem(tournament.entrants, entrantIndex);
+  return tournament.players.filter(({ userId }) => userIds.includes(userId));
+}
+
 export function listMatchUserIds(tournament: TournamentRow, match: MatchRow): string[] {
   return listUserIds(tournament.entrants, listEntrantIndexes(match));
 }
