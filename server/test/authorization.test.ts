@@ -88,15 +88,18 @@ function listIdsInResponse(response, ids) {
 }
 
 /** A route may refuse a foreign id or ignore it. It must not return, store or change its rows. */
-async function isIsolated(route, input, id) {
-  return sendRequest(route, club.manager, input, async (response, database) => {
+function isIsolated(route, field, id) {
+  return sendRequest(route, club.manager, field.createInput(id), async (response, database) => {
     if (!response.ok) {
       return response.clientError;
     }
     const rowsBefore = await listRowsWithId(context.database, id);
     const rowsAfter = await listRowsWithId(database, id);
-    const hasSameRows = JSON.stringify(rowsAfter) === JSON.stringify(rowsBefore);
-    return hasSameRows && listIdsInResponse(response, otherClub.allIds).length === 0;
+    // The client generates `body.id` to make a retry safe, so a new row may hold any value of it.
+    const isStored = field.name !== "body.id" && rowsAfter.length > rowsBefore.length;
+    const isChanged = rowsBefore.some((row) => !rowsAfter.includes(row));
+    const isReturned = listIdsInResponse(response, otherClub.allIds).length > 0;
+    return !isStored && !isChanged && !isReturned;
   });
 }
 
@@ -133,7 +136,7 @@ describe.each(routes.map((route) => [getRouteName(route), route]))("%s", (_name,
       const leakingFieldNames = [];
       for (const field of idFields) {
         const id = findOtherClubId(route, field);
-        if (id && !(await isIsolated(route, field.createInput(id), id))) {
+        if (id && !(await isIsolated(route, field, id))) {
           leakingFieldNames.push(field.name);
         }
       }

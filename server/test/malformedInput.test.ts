@@ -78,37 +78,41 @@ async function listFailures(route, field) {
   return failures;
 }
 
-describe.each(routes.map((route) => [getRouteName(route), route]))("%s", (_name, route) => {
-  if (route.path.includes("{") || route.query || route.body) {
-    it("answers an invalid field with 400, and no value with a server error", async () => {
-      const fields = await listFields(route, club);
+function selectRoutes(isSelected) {
+  return routes.filter(isSelected).map((route) => [getRouteName(route), route]);
+}
 
-      const failures = [];
-      for (const field of fields) {
-        failures.push(...(await listFailures(route, field)));
-      }
+it.each(selectRoutes((route) => route.path.includes("{") || route.query || route.body))(
+  "%s answers an invalid field with 400, and no value with a server error",
+  async (_name, route) => {
+    const fields = await listFields(route, club);
 
-      expect(failures).toEqual([]);
-    });
-  }
+    const failures = [];
+    for (const field of fields) {
+      failures.push(...(await listFailures(route, field)));
+    }
 
-  if (route.body) {
-    it.each(MALFORMED_BODIES)("answers the body %s with 400", async (rawBody) => {
-      const [input] = generateInputs(route, club);
+    expect(failures).toEqual([]);
+  },
+);
 
-      const response = await sendRequest(route, club.manager, { ...input, rawBody });
+describe.each(selectRoutes((route) => route.body))("%s", (_name, route) => {
+  it.each(MALFORMED_BODIES)("answers the body %s with 400", async (rawBody) => {
+    const [input] = generateInputs(route, club);
 
-      expect(`${response.status} ${response.body.code}`).toBe("400 invalid_input");
-    });
-  }
+    const response = await sendRequest(route, club.manager, { ...input, rawBody });
 
-  if (route.isUpload) {
-    it("answers a request without a file with 400", async () => {
-      const [input] = generateInputs(route, club);
-
-      const response = await sendRequest(route, club.manager, input);
-
-      expect(response.status).toBe(400);
-    });
-  }
+    expect(`${response.status} ${response.body.code}`).toBe("400 invalid_input");
+  });
 });
+
+it.each(selectRoutes((route) => route.isUpload))(
+  "%s answers a request without a file with 400",
+  async (_name, route) => {
+    const [input] = generateInputs(route, club);
+
+    const response = await sendRequest(route, club.manager, input);
+
+    expect(response.status).toBe(400);
+  },
+);

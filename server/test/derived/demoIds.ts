@@ -78,5 +78,5 @@ export async function listRowsWithId(database, id) {
   const { rows } = await database.execute(sql`
     select row from (${sql.join(selects, sql` union all `)}) all_rows
     where strpos(row, ${id}) > 0 order by row`);
-  return rows;
+  return rows.map(({ row }) => row);
 }
