@@ -82,6 +82,12 @@ describe("uploading a video", () => {
     expect([await track.getDisplayWidth(), await track.getDisplayHeight()]).toEqual([48, 64]);
   });
 
+  it("accepts WebM", async () => {
+    const video = await uploadFixture(await createUser(), "video.webm");
+
+    expect((await downloadMedia(video.url)).type).toBe("video/webm");
+  });
+
   it("keeps the sound", async () => {
     const video = await uploadFixture(await createUser(), "video-with-location.mp4");
 
@@ -181,6 +187,7 @@ describe("refusing an upload", () => {
     ["video-with-location.mp4", 0.99],
     ["portrait-with-location.mov", 0.5],
     ["voice.m4a", 0.9],
+    ["video.webm", 0.6],
   ])("refuses %s truncated to %f of its bytes", async (fileName, share) => {
     const file = await readFixture(fileName);
 
