@@ -186,6 +186,14 @@ describe("changing courts", () => {
     expect(response.body.courts).toHaveLength(2);
   });
 
+  it("refuses another club's court", async () => {
+    const { club: otherClub } = await createClub();
+
+    const response = await patchClub(await createClub(), { courts: otherClub.courts });
+
+    expect(response.body.code).toBe("court_not_found");
+  });
+
   it("refuses names that differ only in letter case", async () => {
     const courts = [{ name: "Clay" }, { name: "CLAY " }];
 
