@@ -9,6 +9,7 @@ import {
   QTFF,
   WEBM,
   WebMOutputFormat,
+  type OutputFormat,
 } from "mediabunny";
 import type { Context } from "../../context.ts";
 import { ApiError } from "../../http/errors.ts";
@@ -27,11 +28,8 @@ const RECORDING_FORMATS = [MP4, QTFF, WEBM];
  * Copies the primary tracks to a new container without decoding them. The copy has a duration and
  * a seek index, and lacks the tags and timed metadata tracks in which a camera stores the location.
  */
-async function copyTracks(input: Input, container: "mp4" | "webm", path: string): Promise<void> {
-  const output = new Output({
-    format: container === "webm" ? new WebMOutputFormat() : new Mp4OutputFormat(),
-    target: new FilePathTarget(path),
-  });
+async function copyTracks(input: Input, format: OutputFormat, path: string): Promise<void> {
+  const output = new Output({ format, target: new FilePathTarget(path) });
   const conversion = await Conversion.init({
     input,
     output,
@@ -40,9 +38,6 @@ async function copyTracks(input: Input, container: "mp4" | "webm", path: string)
     copy: { mode: "forced", shiftTolerance: Infinity },
     showWarnings: false,
   });
-  if (!conversion.isValid) {
-    throw createUnsupportedFileError();
-  }
   await conversion.execute();
 }
 
@@ -57,19 +52,21 @@ async function convertRecording(
   }
   const videoTrack = await input.getPrimaryVideoTrack();
   const audioTrack = await input.getPrimaryAudioTrack();
-  const tracks = [videoTrack, audioTrack].filter((track) => track !== null);
-  if (tracks.length === 0 || (await isRecordingTruncated(input, source))) {
+  const mainTrack = videoTrack ?? audioTrack;
+  if (!mainTrack || (await isRecordingTruncated(input, source))) {
     throw createDamagedFileError();
   }
-  if (videoTrack && !(await videoTrack.getCodec())) {
+  const container = (await input.getFormat()) === WEBM ? "webm" : "mp4";
+  const format = container === "webm" ? new WebMOutputFormat() : new Mp4OutputFormat();
+  const codec = await mainTrack.getCodec();
+  if (!codec || !format.getSupportedCodecs().includes(codec)) {
     throw createUnsupportedFileError();
   }
   const type = videoTrack ? "video" : "voice";
   assertSizeAllowed(type, source.size);
-  const durationSec = await input.computeDuration(tracks);
+  const durationSec = await input.computeDuration();
   assertDurationAllowed(type, durationSec);
-  const container = (await input.getFormat()) === WEBM ? "webm" : "mp4";
-  await copyTracks(input, container, path);
+  await copyTracks(input, format, path);
   return {
     type,
     contentType: `${videoTrack ? "video" : "audio"}/${container}`,
