@@ -33,13 +33,18 @@ export function scheduleMatches(
   const intervalsById = groupByKey(reservations, ({ resourceId }) => resourceId);
   const isFree = (resourceId: string, interval: Interval): boolean =>
     !intervalsById.get(resourceId)?.some((other) => isOverlapping(other, interval));
+  const bookedCourtIdsByTime = new Map<number, string[]>();
 
-  function findSlot(earliestStart: Date, userIds: string[]): CourtSlot {
+  function bookSlot(earliestStart: Date, userIds: string[]): CourtSlot {
     let startsAt = earliestStart;
     for (;;) {
       const interval = { startsAt, endsAt: addMinutes(startsAt, settings.matchDurationMinutes) };
-      const courtId = settings.courtIds.find((courtId) => isFree(courtId, interval));
+      const bookedCourtIds = bookedCourtIdsByTime.get(startsAt.getTime()) ?? [];
+      const courtId = settings.courtIds.find(
+        (id) => !bookedCourtIds.includes(id) && isFree(id, interval),
+      );
       if (courtId && userIds.every((userId) => isFree(userId, interval))) {
+        bookedCourtIdsByTime.set(startsAt.getTime(), [...bookedCourtIds, courtId]);
         return { ...interval, courtId };
       }
       startsAt = interval.endsAt;
@@ -60,10 +65,8 @@ export function scheduleMatches(
       ...entrantIndexes.flatMap((index) => lastEndByEntrant.get(index) ?? []),
     ]);
     const userIds = entrantIndexes.flatMap((index) => getItem(settings.entrants, index));
-    const slot = findSlot(earliestStart, userIds);
+    const slot = bookSlot(earliestStart, userIds);
     slots.push(slot);
-    const courtIntervals = intervalsById.get(slot.courtId) ?? [];
-    intervalsById.set(slot.courtId, [...courtIntervals, { ...slot, resourceId: slot.courtId }]);
     entrantIndexes.forEach((index) => lastEndByEntrant.set(index, slot.endsAt));
   }
   return slots;
