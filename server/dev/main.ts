@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { parseArgs } from "node:util";
 import cors from "cors";
 import express from "express";
@@ -9,16 +12,27 @@ import { runServerProcess } from "../src/server.ts";
 import { createFakeAdapters } from "../test/fakes/adapters.ts";
 import { createRunningClock } from "../test/fakes/clock.ts";
 import { createDevConfig } from "./config.ts";
-import { createDatabaseIfMissing, dropDatabase } from "./databases.ts";
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "./databases.ts";
 import { seedDemoData } from "./demo/index.ts";
 import { createDevRoutes } from "./routes.ts";
 
 const { values: options } = parseArgs({
-  options: { reset: { type: "boolean" }, "no-demo": { type: "boolean" } },
+  options: {
+    reset: { type: "boolean" },
+    temporary: { type: "boolean" },
+    "no-demo": { type: "boolean" },
+  },
 });
 
 const config = createDevConfig(process.env);
-if (options.reset) {
+if (options.temporary) {
+  config.DATABASE_URL = replaceDatabaseName(
+    config.DATABASE_URL,
+    `netcord_temporary_${process.pid}`,
+  );
+  config.MEDIA_DIRECTORY = await mkdtemp(join(tmpdir(), "netcord-media-"));
+}
+if (options.reset || options.temporary) {
   await dropDatabase(config.DATABASE_URL);
 }
 await createDatabaseIfMissing(config.DATABASE_URL);
@@ -36,3 +50,8 @@ const app = express()
   .use(createApp(context, [...routes, ...createDevRoutes(adapters)]));
 console.log(`Netcord development server: ${config.PUBLIC_URL}`);
 await runServerProcess(context, app);
+
+if (options.temporary) {
+  await dropDatabase(config.DATABASE_URL);
+  await rm(config.MEDIA_DIRECTORY, { recursive: true });
+}

@@ -56,6 +56,14 @@ export function createDevRoutes({ clock, outbox }: FakeAdapters): Route[] {
       handle: async () => outbox,
     }),
     defineRoute({
+      method: "get",
+      path: "/dev/clock",
+      summary: "Get the server's time",
+      access: "public",
+      response: z.object({ now: z.string() }),
+      handle: async () => ({ now: clock.getNow().toISOString() }),
+    }),
+    defineRoute({
       method: "post",
       path: "/dev/clock",
       summary: "Advance the clock and run the work that became due",

@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/database.ts";
 import type { Viewer } from "../../http/access.ts";
+import { formatClubTime } from "../../lib/clubTime.ts";
 import { getUser } from "../accounts/service.ts";
 import { clubs } from "../clubs/tables.ts";
 import { clubViewColumns, toClub, toClubPreview } from "../clubs/views.ts";
@@ -31,7 +32,11 @@ export async function getAccount(context: Context, { userId, plan }: Viewer): Pr
     subscription,
     clubs: clubRows
       .filter(({ status }) => status === "active")
-      .map((row) => ({ ...toClub(context, row), role: row.role })),
+      .map((row) => ({
+        ...toClub(context, row),
+        role: row.role,
+        clubTime: formatClubTime(context.clock.getNow(), row.timeZone),
+      })),
     joinRequests: clubRows.flatMap(({ status, ...row }) =>
       status === "pending" || status === "rejected"
         ? [{ club: toClubPreview(context, row), status }]

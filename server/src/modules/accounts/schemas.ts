@@ -46,7 +46,7 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
 export const profileInputSchema = z.object({
   name: createTextSchema(60),
-  birthDate: z.iso.date(),
+  birthDate: z.string().min(1).pipe(z.iso.date()),
   level: levelSchema,
   language: languageSchema,
   photoMediaId: idSchema.nullable().optional().describe("Omit to keep the photo; null removes it"),

@@ -1,0 +1,1 @@
+export { RankingRedirect as default } from "@/join";

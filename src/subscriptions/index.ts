@@ -1,0 +1,2 @@
+export { SubscribeScreen } from "./components/SubscribeScreen";
+export { useContactSupport, usePurchasePlan } from "./hooks";
