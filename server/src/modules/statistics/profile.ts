@@ -2,8 +2,9 @@ import { and, desc, eq, gte, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
-import { formatClubDate, formatClubTime, parseLocalTime } from "../../lib/clubTime.ts";
+import { formatClubTime } from "../../lib/clubTime.ts";
 import { awards } from "../awards/tables.ts";
+import { getClubMonth, getMonthStart } from "../monthly-work/months.ts";
 import { ratingChanges } from "../ratings/tables.ts";
 import { isPlayerChange, listPairRecords } from "./pairRecords.ts";
 import { listPlayerResults } from "./playerResults.ts";
@@ -69,8 +70,7 @@ async function getMonthChange(
   { clubId, timeZone }: Member,
   userId: string,
 ): Promise<number> {
-  const month = formatClubDate(context.clock.getNow(), timeZone).slice(0, 7);
-  const since = parseLocalTime(`${month}-01`, timeZone);
+  const since = getMonthStart(getClubMonth(context.clock.getNow(), timeZone), timeZone);
   const rows = await selectChangeSince(context.database).execute({ clubId, userId, since });
   return getOnlyRow(rows).change;
 }
