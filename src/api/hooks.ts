@@ -55,7 +55,7 @@ export function useApiPages<P extends ApiPath<"get">>(
     queryFn: ({ pageParam: cursor }) =>
       requestApi("get", path, { ...options, query: { ...query, cursor: cursor ?? undefined } }),
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    getNextPageParam: (page) => (page as unknown as Page<unknown>).nextCursor,
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
     ...settings,
   });
