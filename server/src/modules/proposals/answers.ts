@@ -85,7 +85,7 @@ export function acceptProposal(
     }
     assertPending(proposal, now);
     if (chosenTime <= now) {
-      throw new ApiError(409, "proposal_option_past", `Option ${optionIndex} is in the past`);
+      throw new ApiError(409, "proposal_time_passed", `Option ${optionIndex} is in the past`);
     }
     const { id: gameId } = await bookProposedGame(context, proposal, chosenTime);
     const answer = { state: "accepted", chosenTime, gameId } as const;

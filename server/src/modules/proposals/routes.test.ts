@@ -107,7 +107,7 @@ describe("proposing a match", () => {
 
     expect(response.body).toMatchObject({
       code: "proposal_option_past",
-      details: { field: "localOptions.1" },
+      details: { field: "localOptions", optionNumber: 2 },
     });
   });
 
@@ -266,7 +266,7 @@ describe("accepting a proposal", () => {
 
     const response = await postAcceptance(recipient, proposal, 0);
 
-    expect(response.body.code).toBe("proposal_option_past");
+    expect(response.body.code).toBe("proposal_time_passed");
   });
 
   it("is refused after the proposer deleted the message", async () => {

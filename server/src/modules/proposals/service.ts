@@ -17,9 +17,9 @@ import { getProposal, type Proposal } from "./views.ts";
 function parseOptions(localOptions: string[], timeZone: string, now: Date): Date[] {
   const pastIndex = localOptions.findIndex((option) => parseLocalTime(option, timeZone) <= now);
   if (pastIndex >= 0) {
-    const field = `localOptions.${pastIndex}`;
-    const message = `${field} ${localOptions[pastIndex]} is in the past`;
-    throw new ApiError(422, "proposal_option_past", message, { field });
+    const message = `localOptions.${pastIndex} ${localOptions[pastIndex]} is in the past`;
+    const details = { field: "localOptions", optionNumber: pastIndex + 1 };
+    throw new ApiError(422, "proposal_option_past", message, details);
   }
   return [...new Set(localOptions)].sort().map((option) => parseLocalTime(option, timeZone));
 }

@@ -1,0 +1,2 @@
+export { FeedScreen } from "./components/FeedScreen";
+export { NewMomentScreen } from "./components/NewMomentScreen";

@@ -1,0 +1,2 @@
+export { ProposalCard } from "./components/ProposalCard";
+export { ProposeMatchScreen } from "./components/ProposeMatchScreen";
