@@ -1,0 +1,1 @@
+export { TournamentListScreen as default } from "@/tournaments";
