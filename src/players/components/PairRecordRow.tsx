@@ -1,0 +1,119 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { getPageItems } from "@/api/hooks";
+import type { Schemas } from "@/api/types";
+import {
+  Avatar,
+  Button,
+  ListCard,
+  ListRow,
+  QueryContent,
+  RowsSkeleton,
+  Sheet,
+  Text,
+  Touchable,
+  useSheet,
+} from "@/components/ui";
+import { getFirstName } from "@/lib/text";
+import { useClub } from "@/session";
+import { usePlayerResults } from "../hooks";
+import { PlayerResultRow } from "./PlayerResultRow";
+
+const MAX_SKELETON_ROW_COUNT = 6;
+
+type Props = { userId: string; relation: Schemas["Relation"]; record: Schemas["PairRecord"] };
+
+function PairResults({
+  userId,
+  relation,
+  record,
+  onClose,
+}: Props & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const club = useClub();
+  const query = usePlayerResults(userId, { relation, otherUserId: record.userId });
+  const { winCount, lossCount } = record;
+
+  function openProfile(): void {
+    onClose();
+    router.push(`/${club.id}/player/${record.userId}`);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={record.name}
+          subtitle={t("players.viewProfile")}
+          start={<Avatar player={record} />}
+          onPress={openProfile}
+        />
+      </ListCard>
+      <QueryContent
+        query={query}
+        skeleton={
+          <RowsSkeleton rowCount={Math.min(winCount + lossCount, MAX_SKELETON_ROW_COUNT)} />
+        }
+      >
+        {(data) => (
+          <ListCard>
+            {getPageItems(data).map((result) => (
+              <PlayerResultRow key={result.gameId} result={result} onBeforeOpen={onClose} />
+            ))}
+          </ListCard>
+        )}
+      </QueryContent>
+      {query.hasNextPage && (
+        <Button
+          label={t("common.showMore")}
+          variant="secondary"
+          size="small"
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}
+
+/** Wins and losses against one opponent or with one partner. Opens the games behind them. */
+export function PairRecordRow(props: Props): ReactNode {
+  const { relation, record } = props;
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const { name, winCount, lossCount } = record;
+  const titleKey = relation === "partner" ? "players.gamesWith" : "players.gamesAgainst";
+  return (
+    <>
+      <Touchable
+        aria-label={t("players.recordLabel", { name, winCount, lossCount })}
+        onPress={sheet.open}
+        className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
+      >
+        <Avatar player={record} size={36} />
+        <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
+          {name}
+        </Text>
+        <View className="h-1.5 w-1/4 flex-row gap-0.5">
+          {winCount > 0 && <View className="rounded-full bg-winFill" style={{ flex: winCount }} />}
+          {lossCount > 0 && (
+            <View className="rounded-full bg-lossFill" style={{ flex: lossCount }} />
+          )}
+        </View>
+        {/* Separate texts mirror with the bar, so the wins stay on the green side. */}
+        <View className="min-w-9 flex-row justify-end">
+          {[winCount, "–", lossCount].map((part, index) => (
+            <Text key={index} variant="small" weight="bold" isNumeric>
+              {part}
+            </Text>
+          ))}
+        </View>
+      </Touchable>
+      <Sheet {...sheet.props} title={t(titleKey, { name: getFirstName(name) })}>
+        <PairResults {...props} onClose={sheet.close} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Schemas } from "@/api/types";
+import {
+  Avatar,
+  Badge,
+  Button,
+  CardsSkeleton,
+  Header,
+  ListCard,
+  ListRow,
+  QueryContent,
+  Screen,
+  ScrollBody,
+  Text,
+} from "@/components/ui";
+import { formatLevel } from "@/lib/text";
+import { useAccount, useClub } from "@/session";
+import { usePlayerProfile } from "../hooks";
+import { PairRecordSection, ProfileOverview, RecentResultSection } from "./ProfileSections";
+
+type Profile = Schemas["PlayerProfile"];
+
+function Identity({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="rounded-full border-[3px] border-accent">
+        <Avatar player={profile} size={70} />
+      </View>
+      <View className="flex-1 gap-1.5">
+        <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+          {profile.name}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          {profile.isActiveMember ? (
+            <Badge label={t("common.level", { level: formatLevel(profile.level) })} tone="accent" />
+          ) : (
+            <Badge label={t("players.formerMember")} tone="header" />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function PlayerScreen({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const club = useClub();
+  const isViewer = useAccount().user.id === userId;
+  const query = usePlayerProfile(userId);
+  const canContact = !isViewer && !!query.data?.isActiveMember;
+  return (
+    <Screen
+      header={
+        <Header isOverlapped={!!query.data}>
+          {query.data && <Identity profile={query.data} />}
+        </Header>
+      }
+      footer={
+        canContact && (
+          <Button
+            label={t("players.proposeMatch")}
+            icon="tennisball-outline"
+            onPress={() => router.push(`/${club.id}/propose/${userId}`)}
+          />
+        )
+      }
+    >
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={<CardsSkeleton />}>
+          {(profile) => (
+            <>
+              <ProfileOverview profile={profile} />
+              <PairRecordSection profile={profile} relation="opponent" />
+              <PairRecordSection profile={profile} relation="partner" />
+              <RecentResultSection profile={profile} />
+              {profile.isActiveMember && (
+                <ListCard>
+                  <ListRow
+                    icon="albums-outline"
+                    title={t("players.cardCollection")}
+                    onPress={() => router.push(`/${club.id}/collection/${userId}`)}
+                  />
+                </ListCard>
+              )}
+            </>
+          )}
+        </QueryContent>
+      </ScrollBody>
+    </Screen>
+  );
+}

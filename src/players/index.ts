@@ -1,0 +1,4 @@
+export { FormStrip } from "./components/FormStrip";
+export { PairRecordsScreen, PlayerResultsScreen } from "./components/ListScreens";
+export { PlayerScreen } from "./components/PlayerScreen";
+export { PlayerSummary } from "./components/PlayerSummary";

@@ -1,0 +1,16 @@
+import type { TFunction } from "i18next";
+import type { Schemas } from "@/api/types";
+
+const SHARED_ROW_COUNT = 10;
+
+export function formatRankingShareText(
+  t: TFunction,
+  clubName: string,
+  rows: Schemas["RankingRow"][],
+): string {
+  const lines = rows
+    .filter(({ rank }) => rank !== null)
+    .slice(0, SHARED_ROW_COUNT)
+    .map(({ rank, name, rating }) => `${rank}. ${name} · ${rating}`);
+  return [t("ranking.shareTitle", { clubName }), ...lines].join("\n");
+}
