@@ -1,7 +1,5 @@
-import { and, eq } from "drizzle-orm";
-import { memberships } from "../src/modules/members/tables.ts";
 import { createClub, getSuccessBody } from "./factories.ts";
-import { context, createClient } from "./testServer.ts";
+import { createClient } from "./testServer.ts";
 
 /** The default is a charge of 50.00 to the first player. */
 export function postEntry({ club, manager, players }, overrides = {}) {
@@ -41,9 +39,6 @@ export function getBalancePage({ club, manager }, query = {}) {
   return getSuccessBody(createClient(manager).get(`/clubs/${club.id}/balances`).query(query));
 }
 
-export function removeMember({ club }, user) {
-  return context.database
-    .update(memberships)
-    .set({ status: "removed" })
-    .where(and(eq(memberships.clubId, club.id), eq(memberships.userId, user.id)));
+export function removeMember({ club, manager }, user) {
+  return getSuccessBody(createClient(manager).delete(`/clubs/${club.id}/members/${user.id}`));
 }

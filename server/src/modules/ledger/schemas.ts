@@ -10,7 +10,7 @@ import { playerSchema } from "../accounts/schemas.ts";
 import { MAX_AMOUNT, SKIP_REASONS } from "./rules.ts";
 import { ENTRY_KINDS } from "./tables.ts";
 
-const MAX_MEMBERS_PER_REQUEST = 1000;
+const MAX_MEMBERS_PER_REQUEST = 2000;
 
 export const amountSchema = z
   .number()
