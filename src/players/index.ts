@@ -1,4 +1,3 @@
-export { FormStrip } from "./components/FormStrip";
 export { PairRecordsScreen, PlayerResultsScreen } from "./components/ListScreens";
 export { PlayerScreen } from "./components/PlayerScreen";
 export { PlayerSummary } from "./components/PlayerSummary";

@@ -8,7 +8,7 @@ import { formatScore } from "@/lib/score";
 import { getFirstName, joinWithDots } from "@/lib/text";
 import { RatingDelta } from "@/results";
 import { useClub, useDates } from "@/session";
-import { OutcomeMark } from "./FormStrip";
+import { OutcomeMark } from "@/components/FormStrip";
 
 type Props = { result: Schemas["PlayerResult"]; onBeforeOpen?(): void };
 

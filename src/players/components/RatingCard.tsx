@@ -6,7 +6,7 @@ import { Card, Text } from "@/components/ui";
 import { formatSignedNumber } from "@/lib/text";
 import { RatingDelta } from "@/results";
 import { useDates } from "@/session";
-import { FormStrip } from "./FormStrip";
+import { FormStrip } from "@/components/FormStrip";
 import { RatingChart } from "./RatingChart";
 
 type Profile = Schemas["PlayerProfile"];

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Avatar, Text, Touchable } from "@/components/ui";
-import { FormStrip } from "@/players";
+import { FormStrip } from "@/components/FormStrip";
 import { RatingDelta } from "@/results";
 import { useClub } from "@/session";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
-import { Text } from "@/components/ui";
+import { Text } from "./ui";
 
 type Outcome = Schemas["FormEntry"];
 
