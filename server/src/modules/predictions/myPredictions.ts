@@ -79,12 +79,10 @@ export async function listMyPredictions(
       ...toPrediction(row, row.pools),
       gameId: row.gameId,
       startsAt: formatClubTime(row.startsAt, viewer.timeZone),
-      backedPlayers: row.signups
-        .filter(({ side }) => side === row.side)
-        .map((signup) => toPlayer(context, viewer, signup)),
-      opposingPlayers: row.signups
-        .filter(({ side }) => side !== row.side)
-        .map((signup) => toPlayer(context, viewer, signup)),
+      signups: row.signups.map((signup) => ({
+        ...toPlayer(context, viewer, signup),
+        side: signup.side,
+      })),
     }),
     getCursor: (row) => [row.createdAt, row.id],
   });

@@ -20,8 +20,7 @@ const predictionEntrySchema = z
     ...predictionSchema.shape,
     gameId: z.string(),
     startsAt: clubTimeSchema,
-    backedPlayers: z.array(playerSchema),
-    opposingPlayers: z.array(playerSchema),
+    signups: z.array(playerSchema.extend({ side: sideSchema })),
   })
   .meta({ id: "PredictionEntry" });
 

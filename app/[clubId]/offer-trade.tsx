@@ -1,0 +1,1 @@
+export { OfferTradeScreen as default } from "@/cards";

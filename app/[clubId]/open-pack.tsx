@@ -1,0 +1,1 @@
+export { OpenPackScreen as default } from "@/cards";

@@ -1,0 +1,1 @@
+export { MyPredictionsScreen as default } from "@/predictions";

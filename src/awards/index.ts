@@ -1,0 +1,2 @@
+export { AwardBadge } from "./components/AwardBadge";
+export { AwardList } from "./components/AwardList";

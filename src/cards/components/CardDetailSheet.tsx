@@ -1,0 +1,64 @@
+import { router, type Href } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Schemas } from "@/api/types";
+import { Button, ListCard, ListRow, Sheet, Text, type SheetProps } from "@/components/ui";
+import { formatLevel } from "@/lib/text";
+import { useAccount, useClub } from "@/session";
+import { PlayerCard } from "./PlayerCard";
+
+const CARD_WIDTH = 200;
+
+function Statistic({ label, value }: { label: string; value: string | number }): ReactNode {
+  return (
+    <View className="flex-1 items-center px-1">
+      <Text variant="title" isNumeric>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+type Props = SheetProps & { card: Schemas["Card"]; canTrade: boolean };
+
+export function CardDetailSheet({ card, canTrade, ...sheet }: Props): ReactNode {
+  const { t } = useTranslation();
+  const club = useClub();
+  const isOwn = useAccount().user.id === card.ownerId;
+  const tradeQuery = isOwn ? `cardId=${card.id}` : `cardId=${card.id}&userId=${card.ownerId}`;
+
+  function openScreen(href: Href): void {
+    sheet.onClose();
+    router.push(href);
+  }
+
+  return (
+    <Sheet {...sheet} title={card.subject.name}>
+      <View className="items-center py-1">
+        <PlayerCard card={card} width={CARD_WIDTH} />
+      </View>
+      <ListCard>
+        <View className="flex-row px-2 py-3">
+          <Statistic label={t("cards.level")} value={formatLevel(card.subject.level)} />
+          <Statistic label={t("cards.wins")} value={card.winCount} />
+          <Statistic label={t("cards.losses")} value={card.lossCount} />
+        </View>
+        <ListRow
+          title={t("cards.viewProfile")}
+          onPress={() => openScreen(`/${club.id}/player/${card.subject.userId}`)}
+        />
+      </ListCard>
+      {canTrade && (
+        <Button
+          label={t(isOwn ? "cards.tradeThisCard" : "cards.askForCard")}
+          icon="swap-horizontal"
+          onPress={() => openScreen(`/${club.id}/offer-trade?${tradeQuery}`)}
+        />
+      )}
+    </Sheet>
+  );
+}
