@@ -7,14 +7,10 @@ import { getTranslator } from "../../i18n/translate.ts";
 import { calculateSignature, isSignatureValid } from "../../lib/signing.ts";
 import { clubs, courts } from "../clubs/tables.ts";
 import { getGameLink } from "./notifications.ts";
-import { games, type GameRow } from "./tables.ts";
+import { games } from "./tables.ts";
 
 function getSignedValue(gameId: string): string {
   return `calendar:${gameId}`;
-}
-
-export function createShareUrl(context: Context, game: GameRow): string {
-  return context.config.PUBLIC_URL + getGameLink(game);
 }
 
 /** The phone's calendar sends no bearer token, so the address carries a signature. */
@@ -50,7 +46,7 @@ export async function createCalendarFile(
     end: game.endsAt,
     summary: t(`games.calendarTitle.${game.format}`, { clubName }),
     location: t("games.calendarLocation", { clubName, courtName }),
-    url: createShareUrl(context, game),
+    url: context.config.PUBLIC_URL + getGameLink(game),
     status: game.state === "cancelled" ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
   return calendar.toString();

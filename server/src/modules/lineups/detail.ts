@@ -6,7 +6,7 @@ import type { Member } from "../../http/access.ts";
 import { createNotFoundError } from "../../http/errors.ts";
 import { toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { playerSchema } from "../accounts/schemas.ts";
-import { createCalendarUrl, createShareUrl } from "../games/calendar.ts";
+import { createCalendarUrl } from "../games/calendar.ts";
 import { gameCardColumns, getCardParameters, toGameCard } from "../games/cards.ts";
 import { gameCardSchema } from "../games/schemas.ts";
 import { games } from "../games/tables.ts";
@@ -17,7 +17,6 @@ export const gameDetailSchema = z
     ...gameCardSchema.shape,
     waitlist: z.array(playerSchema),
     odds: gameOddsSchema,
-    shareUrl: z.string(),
     calendarUrl: z.string(),
   })
   .meta({ id: "GameDetail" });
@@ -55,7 +54,6 @@ export async function getGameDetail(
     ...toGameCard(context, viewer, row),
     waitlist: row.waitlist.map((player) => toPlayer(context, viewer, player)),
     odds,
-    shareUrl: createShareUrl(context, row),
     calendarUrl: createCalendarUrl(context, gameId, viewer.language),
   };
 }

@@ -1,0 +1,1 @@
+export { RecordGameScreen as default } from "@/games";

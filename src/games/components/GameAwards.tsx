@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { Schemas } from "@/api/types";
+import { Badge } from "@/components/ui";
+import { getFirstName, joinWithDots } from "@/lib/text";
+
+/** The awards that the game's players won in the previous month. */
+export function GameAwards({ game }: { game: Schemas["GameCard"] }): ReactNode {
+  const { t } = useTranslation();
+  if (game.awards.length === 0) {
+    return null;
+  }
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {game.awards.map(({ userId, category }) => {
+        const name = game.signups.find((signup) => signup.userId === userId)?.name ?? "";
+        const label = joinWithDots(getFirstName(name), t(`awards.categories.${category}`));
+        return <Badge key={userId + category} tone="warning" label={label} />;
+      })}
+    </View>
+  );
+}

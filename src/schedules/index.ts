@@ -1,0 +1,2 @@
+export { EditScheduleScreen } from "./components/EditScheduleScreen";
+export { SchedulesScreen } from "./components/SchedulesScreen";
