@@ -72,7 +72,7 @@ function renderCard(config: Config, { kind, club, path, t }: Page): string {
   return `<main>
 <h2>${escapeHtml(t(`links.${kind}.title`))}</h2>
 <p>${escapeHtml(t(`links.${kind}.description`))}</p>
-<a class="open" href="${escapeHtml(appUrl)}">${escapeHtml(t("links.open"))}</a>
+<a class="open" role="button" href="${escapeHtml(appUrl)}">${escapeHtml(t("links.open"))}</a>
 ${renderStoreLinks(config, t)}
 ${inviteCode}
 </main>`;
