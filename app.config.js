@@ -1,4 +1,4 @@
-const { PUBLIC_URL = "https://netcord.example.com" } = process.env;
+const PUBLIC_URL = process.env.PUBLIC_URL ?? "https://netcord.example.com";
 const linkHost = new URL(PUBLIC_URL).hostname;
 const { permissions } = require("./src/i18n/locales/en.json");
 

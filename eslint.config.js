@@ -31,6 +31,7 @@ module.exports = defineConfig([
     settings: { "import/ignore": ["node_modules"] },
     rules: {
       "no-nested-ternary": "error",
+      "import/no-unresolved": ["error", { ignore: ["^@test/"] }],
       // TypeScript checks these, many times faster.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

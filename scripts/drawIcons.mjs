@@ -1,4 +1,5 @@
 // Draws the app icon, splash image and Android icons into assets/, with the server's sharp.
+import { Buffer } from "node:buffer";
 import { createRequire } from "node:module";
 
 const sharp = createRequire(new URL("../server/", import.meta.url))("sharp");
