@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
+import { FormStrip } from "@/components/FormStrip";
 import { Button, ListCard, ListRow, Sheet, Text, type SheetProps } from "@/components/ui";
 import { formatLevel } from "@/lib/text";
 import { useAccount, useClub } from "@/session";
@@ -47,6 +48,12 @@ export function CardDetailSheet({ card, canTrade, ...sheet }: Props): ReactNode 
           <Statistic label={t("cards.wins")} value={card.winCount} />
           <Statistic label={t("cards.losses")} value={card.lossCount} />
         </View>
+        {card.form.length > 0 && (
+          <ListRow
+            title={t("cards.form")}
+            end={<FormStrip form={card.form.map((isWin) => (isWin ? "win" : "loss"))} />}
+          />
+        )}
         <ListRow
           title={t("cards.viewProfile")}
           onPress={() => openScreen(`/${club.id}/player/${card.subject.userId}`)}
