@@ -67,7 +67,7 @@ module.exports = defineConfig([
           ],
           patterns: [
             {
-              group: ["**/dev/**", "**/test/**"],
+              group: ["**/dev/**", "**/test/**", "@test/*"],
               message: "Pass stand-ins in from dev/index.tsx.",
             },
           ],
@@ -79,5 +79,6 @@ module.exports = defineConfig([
     files: ["src/theme/**"],
     rules: { "no-restricted-syntax": ["error", ...PHONE_SYNTAX_RULES] },
   },
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  // A Playwright fixture destructures its first parameter and calls its second, `use`.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
 ]);

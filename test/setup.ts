@@ -23,6 +23,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./bottomSheetMock"));
+jest.mock("react-native-toast-message", () => jest.requireActual("./toastMock"));
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,
 }));
@@ -33,7 +34,7 @@ jest.mock("expo-audio", () => ({
   RecordingPresets: { HIGH_QUALITY: {}, LOW_QUALITY: {} },
   requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setAudioModeAsync: jest.fn(async () => undefined),
-  useAudioPlayer: () => ({}),
+  useAudioPlayer: () => ({ addListener: () => ({ remove: jest.fn() }), pause: jest.fn() }),
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0 }),
   useAudioRecorder: () => ({}),
   useAudioRecorderState: () => ({ isRecording: false, durationMillis: 0 }),

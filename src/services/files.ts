@@ -9,6 +9,12 @@ function getDurableDirectory(): Directory {
   return directory;
 }
 
+/** An iOS update moves the app's container, so a stored URI is resolved again by its file name. */
+function resolveFile(uri: string): File {
+  const storedFile = new File(uri);
+  return storedFile.exists ? storedFile : new File(getDurableDirectory(), storedFile.name);
+}
+
 export const fileService: FileService = {
   async saveDurableCopy(file) {
     const copy = new File(getDurableDirectory(), `${randomUUID()}-${file.name}`);
@@ -16,7 +22,7 @@ export const fileService: FileService = {
     return { ...file, uri: copy.uri };
   },
   async deleteDurableCopy({ uri }) {
-    const copy = new File(uri);
+    const copy = resolveFile(uri);
     if (copy.exists) {
       copy.delete();
     }
@@ -26,7 +32,7 @@ export const fileService: FileService = {
   },
   // React Native's FormData streams a file from this descriptor, which the DOM types lack.
   createFormPart: async ({ uri, name, mimeType }) =>
-    ({ uri, name, type: mimeType }) as unknown as Blob,
+    ({ uri: resolveFile(uri).uri, name, type: mimeType }) as unknown as Blob,
   async shareTextFile({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });

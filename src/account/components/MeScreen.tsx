@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { invalidateTopics } from "@/api/queryClient";
+import { MyCardsPreview } from "@/cards";
 import {
   Avatar,
   Badge,
@@ -15,7 +16,10 @@ import {
   TabHeader,
   Text,
 } from "@/components/ui";
+import { MyBalanceCard } from "@/ledger";
 import { formatLevel } from "@/lib/text";
+import { LeaveClubRow } from "@/members";
+import { PlayerSummary } from "@/players";
 import { useAccount, useClub } from "@/session";
 import { AccountSection } from "./AccountSection";
 import { SettingsSection } from "./SettingsSection";
@@ -76,15 +80,20 @@ function ClubSection(): ReactNode {
           title={t("account.myPredictions")}
           onPress={() => router.push(`/${club.id}/predictions`)}
         />
+        <LeaveClubRow />
       </ListCard>
     </Section>
   );
 }
 
 export function MeScreen(): ReactNode {
+  const { user } = useAccount();
   return (
     <Screen header={<MeHeader />}>
       <ScrollBody onRefresh={() => invalidateTopics(["account", "players", "balances", "cards"])}>
+        <MyBalanceCard />
+        <PlayerSummary userId={user.id} />
+        <MyCardsPreview />
         <ClubSection />
         <SettingsSection />
         <AccountSection />

@@ -35,6 +35,7 @@ export function TabBar({
               key={label}
               role="tab"
               aria-selected={isActive}
+              tabIndex={onPress ? 0 : -1}
               onPress={onPress}
               className="h-16 flex-1 items-center justify-center gap-1"
             >

@@ -5,10 +5,12 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { ChatQueueProvider } from "@/chat";
 import { ToastHost } from "@/components/ui";
 import { useIsRightToLeft } from "@/i18n/language";
 import { usePreferences } from "@/lib/preferences";
 import { useStore } from "@/lib/store";
+import { PushRegistration } from "@/notifications";
 import { useRealtimeConnection } from "@/realtime";
 import { AccountContext, useAccessErrorHandling, useAccountQuery } from "@/session/account";
 import { sessionStore } from "@/session/sessionStore";
@@ -39,9 +41,12 @@ function RestoredShell({ children }: { children: ReactNode }): ReactNode {
   return (
     <AccountContext value={account}>
       <ThemeProvider brand={account?.clubs.find(({ id }) => id === lastClubId)}>
-        <BottomSheetModalProvider>
-          {stage === "loading" ? <LaunchScreen /> : children}
-        </BottomSheetModalProvider>
+        <ChatQueueProvider>
+          <BottomSheetModalProvider>
+            {stage === "loading" ? <LaunchScreen /> : children}
+          </BottomSheetModalProvider>
+        </ChatQueueProvider>
+        {stage === "ready" && <PushRegistration />}
         <ToastHost />
       </ThemeProvider>
     </AccountContext>
