@@ -46,3 +46,13 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
   const lines = parsed.error.issues.map((issue) => `  ${issue.path.join(".")}: ${issue.message}`);
   throw new Error(["Invalid configuration:", ...lines].join("\n"));
 }
+
+/** For entry points: an operator reads the list of settings without a stack trace. */
+export function readConfigOrExit(): Config {
+  try {
+    return parseConfig(process.env);
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}
