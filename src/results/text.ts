@@ -1,10 +1,11 @@
 import type { TFunction } from "i18next";
+import type { Schemas } from "@/api/types";
 import { formatScore, formatSideNames } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import type { DraftSet } from "./scoreDraft";
 import { getOppositeSide, type Game, type Score, type Side } from "./types";
 
-/** Returns "Maya wins" or "Maya and Omar win". */
+/** Returns "Maya wins" or "Maya / Omar win". */
 export function formatWinners(t: TFunction, game: Game, winnerSide: Side): string {
   return t(`results.winners.${game.format}`, { names: formatSideNames(game.signups, winnerSide) });
 }
@@ -25,7 +26,7 @@ export function formatShareText(t: TFunction, game: Game, score: Score, heading:
 /** Returns "Set 2", "Game 2" in pickleball, or "Tiebreak". */
 export function formatSetName(
   t: TFunction,
-  sport: string,
+  sport: Schemas["Club"]["sport"],
   set: DraftSet | undefined,
   setIndex: number,
 ): string {

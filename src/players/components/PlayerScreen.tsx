@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
+import { AwardBadge } from "@/awards";
+import { MessageButton } from "@/chat";
 import {
   Avatar,
   Badge,
@@ -16,8 +18,9 @@ import {
   ScrollBody,
   Text,
 } from "@/components/ui";
-import { formatLevel } from "@/lib/text";
-import { useAccount, useClub } from "@/session";
+import { formatLevel, joinWithDots } from "@/lib/text";
+import { BlockMemberRow } from "@/moderation";
+import { useAccount, useClub, useDates } from "@/session";
 import { usePlayerProfile } from "../hooks";
 import { PairRecordSection, ProfileOverview, RecentResultSection } from "./ProfileSections";
 
@@ -25,6 +28,8 @@ type Profile = Schemas["PlayerProfile"];
 
 function Identity({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useDates();
+  const award = profile.latestAward;
   return (
     <View className="flex-row items-center gap-3">
       <View className="rounded-full border-[3px] border-accent">
@@ -39,6 +44,16 @@ function Identity({ profile }: { profile: Profile }): ReactNode {
             <Badge label={t("common.level", { level: formatLevel(profile.level) })} tone="accent" />
           ) : (
             <Badge label={t("players.formerMember")} tone="header" />
+          )}
+          {award && (
+            <AwardBadge
+              category={award.category}
+              tone="header"
+              label={joinWithDots(
+                t(`awards.categories.${award.category}`),
+                formatDate(award.month, { month: "short" }),
+              )}
+            />
           )}
         </View>
       </View>
@@ -55,7 +70,10 @@ export function PlayerScreen({ userId }: { userId: string }): ReactNode {
   return (
     <Screen
       header={
-        <Header isOverlapped={!!query.data}>
+        <Header
+          isOverlapped={!!query.data}
+          actions={canContact && <MessageButton userId={userId} />}
+        >
           {query.data && <Identity profile={query.data} />}
         </Header>
       }
@@ -84,6 +102,7 @@ export function PlayerScreen({ userId }: { userId: string }): ReactNode {
                     title={t("players.cardCollection")}
                     onPress={() => router.push(`/${club.id}/collection/${userId}`)}
                   />
+                  {canContact && <BlockMemberRow userId={userId} name={profile.name} />}
                 </ListCard>
               )}
             </>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { getPageItems } from "@/api/hooks";
+import { AwardList } from "@/awards";
 import { ShareSheet } from "@/components/ShareSheet";
 import {
   IconButton,
@@ -12,6 +13,7 @@ import {
   TabHeader,
   useSheet,
 } from "@/components/ui";
+import { PredictionTable } from "@/predictions";
 import { useClub } from "@/session";
 import { useRanking } from "../hooks";
 import { formatRankingShareText } from "../shareText";
@@ -89,5 +91,11 @@ function RatingSegment(): ReactNode {
 
 export function RankingScreen(): ReactNode {
   const { segment } = useLocalSearchParams<{ segment?: string }>();
-  return <RatingSegment key={segment} />;
+  if (segment === "predictions") {
+    return <PredictionTable header={<RankingHeader segment={segment} />} />;
+  }
+  if (segment === "awards") {
+    return <AwardList header={<RankingHeader segment={segment} />} />;
+  }
+  return <RatingSegment />;
 }

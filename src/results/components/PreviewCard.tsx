@@ -17,7 +17,7 @@ type Content = { tone: Tone; title: string; message?: string };
 type Props = { game: Game; draft: ScoreDraft; preview: PreviewQuery };
 
 const TONES: Record<Tone, { icon: IconName; className: string; color: ColorName }> = {
-  pending: { icon: "keypad-outline", className: "bg-tint", color: "link" },
+  pending: { icon: "hand-left-outline", className: "bg-tint", color: "link" },
   refused: { icon: "alert", className: "bg-warningTint", color: "warning" },
   accepted: { icon: "trophy", className: "bg-accent", color: "onAccent" },
 };
@@ -77,9 +77,7 @@ export function PreviewCard(props: Props): ReactNode {
         <Icon name={icon} color={color} />
       </View>
       <View className="flex-1">
-        <Text variant={tone === "refused" ? "small" : "body"} weight="semibold">
-          {title}
-        </Text>
+        <Text weight="semibold">{title}</Text>
         {!!message && (
           <Text variant="caption" color="muted">
             {message}

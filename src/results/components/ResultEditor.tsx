@@ -38,12 +38,14 @@ export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): 
         <Text variant="caption" color="muted">
           {joinWithDots(formatDayAndTime(game.startsAt), game.court.name)}
         </Text>
-        <ScoreGrid
-          game={game}
-          sets={hasSets ? draft.sets : []}
-          cursor={draft.cursor}
-          onSelectCell={(cursor) => setDraft({ ...draft, cursor })}
-        />
+        {hasSets && (
+          <ScoreGrid
+            game={game}
+            sets={draft.sets}
+            cursor={draft.cursor}
+            onSelectCell={(cursor) => setDraft({ ...draft, cursor })}
+          />
+        )}
         <PreviewCard game={game} draft={draft} preview={preview} />
         {draft.outcome !== "completed" && (
           <WinnerChoice game={game} draft={draft} onChange={setDraft} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Chip, ChipGroup, IconButton, Section, SectionLabel } from "@/components/ui";
+import { Chip, IconButton, ListCard, ListRow, Section, SectionLabel } from "@/components/ui";
 import { formatSideNames } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import { useClub } from "@/session";
@@ -94,11 +94,16 @@ export function WinnerChoice({ game, draft, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Section label={t("results.whoWon")}>
-      <ChipGroup
-        options={SIDES.map((side) => ({ value: side, label: formatSideNames(game.signups, side) }))}
-        value={draft.winnerSide}
-        onChange={(winnerSide) => onChange({ ...draft, winnerSide })}
-      />
+      <ListCard>
+        {SIDES.map((side) => (
+          <ListRow
+            key={side}
+            title={formatSideNames(game.signups, side)}
+            isSelected={side === draft.winnerSide}
+            onPress={() => onChange({ ...draft, winnerSide: side })}
+          />
+        ))}
+      </ListCard>
     </Section>
   );
 }

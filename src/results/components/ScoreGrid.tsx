@@ -12,6 +12,8 @@ import { getOppositeSide, SIDES, type Game, type Side } from "../types";
 
 const MAX_CELL_SIZE = 56;
 const MIN_CELL_SIZE = 38;
+/** A smaller cell has room for neither the name of its set nor large digits. */
+const REGULAR_CELL_SIZE = 48;
 const CELL_GAP = 6;
 /** The screen's and the card's padding on both sides. */
 const HORIZONTAL_PADDING = 74;
@@ -48,9 +50,15 @@ function ScoreCell({ game, set, cell, size, cursor, onSelectCell }: CellProps): 
         isWon && "bg-tint",
         isSelected ? "border-2 border-link" : idleBorderClass,
       )}
-      style={{ width: size, height: Math.max(size, 48) }}
+      style={{ width: size, height: Math.max(size, REGULAR_CELL_SIZE) }}
     >
-      <Text variant="title" color={isWon ? "link" : "muted"} isNumeric maxFontSizeMultiplier={1.1}>
+      <Text
+        variant={size < REGULAR_CELL_SIZE ? "heading" : "title"}
+        weight="bold"
+        color={isWon ? "link" : "muted"}
+        isNumeric
+        maxFontSizeMultiplier={1.1}
+      >
         {value}
       </Text>
     </View>
@@ -117,7 +125,7 @@ export function ScoreGrid(props: Props): ReactNode {
               adjustsFontSizeToFit
               style={{ width: size }}
             >
-              {formatSetName(t, sport, set, setIndex)}
+              {size < REGULAR_CELL_SIZE ? setIndex + 1 : formatSetName(t, sport, set, setIndex)}
             </Text>
           ))}
         </View>

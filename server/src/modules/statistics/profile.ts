@@ -9,11 +9,10 @@ import { ratingChanges } from "../ratings/tables.ts";
 import { isPlayerChange, listPairRecords } from "./pairRecords.ts";
 import { listPlayerResults } from "./playerResults.ts";
 import type { PlayerProfile } from "./schemas.ts";
-import { getStanding, toRankingRow } from "./standings.ts";
+import { getStanding, toFormEntry, toRankingRow } from "./standings.ts";
 
 const HISTORY_LENGTH = 60;
 const SECTION_LENGTH = 5;
-const MAX_AWARD_COUNT = 3;
 
 const selectRatingHistory = definePreparedQuery((database) =>
   database
@@ -39,7 +38,7 @@ const selectChangeSince = definePreparedQuery((database) =>
     .prepare("select_rating_change_since"),
 );
 
-const selectLatestAwards = definePreparedQuery((database) =>
+const selectLatestAward = definePreparedQuery((database) =>
   database
     .select({ category: awards.category, month: awards.month })
     .from(awards)
@@ -50,8 +49,8 @@ const selectLatestAwards = definePreparedQuery((database) =>
       ),
     )
     .orderBy(desc(awards.month), awards.category)
-    .limit(MAX_AWARD_COUNT)
-    .prepare("select_latest_player_awards"),
+    .limit(1)
+    .prepare("select_latest_player_award"),
 );
 
 async function listRatingHistory(
@@ -81,11 +80,11 @@ export async function getPlayerProfile(
   userId: string,
 ): Promise<PlayerProfile> {
   const standing = await getStanding(context, viewer.clubId, userId);
-  const [monthChange, ratingHistory, latestAwards, opponents, partners, recentResults] =
+  const [monthChange, ratingHistory, [latestAward], opponents, partners, recentResults] =
     await Promise.all([
       getMonthChange(context, viewer, userId),
       listRatingHistory(context, viewer, userId),
-      selectLatestAwards(context.database).execute({ clubId: viewer.clubId, userId }),
+      selectLatestAward(context.database).execute({ clubId: viewer.clubId, userId }),
       listPairRecords(context, viewer, { userId, relation: "opponent" }, SECTION_LENGTH),
       listPairRecords(context, viewer, { userId, relation: "partner" }, SECTION_LENGTH),
       listPlayerResults(context, viewer, { userId }, SECTION_LENGTH),
@@ -97,12 +96,12 @@ export async function getPlayerProfile(
     winRate: summary && summary.winCount / (summary.winCount + summary.lossCount),
     longestWinStreak: summary?.longestWinStreak ?? 0,
     currentStreak: summary && {
-      outcome: summary.streak > 0 ? "win" : "loss",
+      outcome: toFormEntry(summary.streak > 0),
       length: Math.abs(summary.streak),
     },
     monthChange,
     ratingHistory,
-    awards: latestAwards,
+    latestAward: latestAward ?? null,
     opponents,
     partners,
     recentResults,

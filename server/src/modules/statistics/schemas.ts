@@ -5,7 +5,7 @@ import { playerSchema } from "../accounts/schemas.ts";
 import { AWARD_CATEGORIES } from "../awards/tables.ts";
 import { scoreSchema, sideSchema } from "../games/schemas.ts";
 
-const formEntrySchema = z.enum(["win", "loss"]).meta({ id: "FormEntry" });
+export const formEntrySchema = z.enum(["win", "loss"]).meta({ id: "FormEntry" });
 const relationSchema = z.enum(["opponent", "partner"]).meta({ id: "Relation" });
 
 const rankingRowSchema = z
@@ -65,15 +65,14 @@ export const playerProfileSchema = z
     currentStreak: z.object({ outcome: formEntrySchema, length: z.number() }).nullable(),
     monthChange: z.number().describe("The rating change in the club's current month"),
     ratingHistory: z.array(ratingPointSchema).describe("The latest changes, oldest first"),
-    awards: z
-      .array(z.object({ category: z.enum(AWARD_CATEGORIES), month: z.string() }))
-      .describe("The latest awards, newest first"),
+    latestAward: z.object({ category: z.enum(AWARD_CATEGORIES), month: z.string() }).nullable(),
     opponents: createPageSchema(pairRecordSchema),
     partners: createPageSchema(pairRecordSchema),
     recentResults: createPageSchema(playerResultSchema),
   })
   .meta({ id: "PlayerProfile" });
 
+export type FormEntry = z.infer<typeof formEntrySchema>;
 export type RankingRow = z.infer<typeof rankingRowSchema>;
 export type RankingQuery = z.infer<typeof rankingQuerySchema>;
 export type RankingPage = z.infer<typeof rankingPageSchema>;

@@ -7,7 +7,7 @@ import { playerColumns, toPlayer, type PlayerRow } from "../accounts/players.ts"
 import { users } from "../accounts/tables.ts";
 import { memberships } from "../members/tables.ts";
 import { playerRatings } from "../ratings/tables.ts";
-import type { RankingRow } from "./schemas.ts";
+import type { FormEntry, RankingRow } from "./schemas.ts";
 
 /** A member with their rating summary, which is null before the first rated result. */
 export type Standing = PlayerRow & {
@@ -71,6 +71,10 @@ export async function getStanding(
   };
 }
 
+export function toFormEntry(isWin: boolean): FormEntry {
+  return isWin ? "win" : "loss";
+}
+
 export function toRankingRow(context: Context, viewer: Member, standing: Standing): RankingRow {
   const { rank, summary } = standing;
   return {
@@ -80,6 +84,6 @@ export function toRankingRow(context: Context, viewer: Member, standing: Standin
     lastChange: summary?.lastChange ?? null,
     winCount: summary?.winCount ?? 0,
     lossCount: summary?.lossCount ?? 0,
-    form: summary?.form.map((isWin) => (isWin ? "win" : "loss")) ?? [],
+    form: summary?.form.map(toFormEntry) ?? [],
   };
 }
