@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
-import { Badge } from "@/components/ui";
+import { AwardBadge } from "@/awards";
 import { getFirstName, joinWithDots } from "@/lib/text";
 
 /** The awards that the game's players won in the previous month. */
@@ -16,7 +16,7 @@ export function GameAwards({ game }: { game: Schemas["GameCard"] }): ReactNode {
       {game.awards.map(({ userId, category }) => {
         const name = game.signups.find((signup) => signup.userId === userId)?.name ?? "";
         const label = joinWithDots(getFirstName(name), t(`awards.categories.${category}`));
-        return <Badge key={userId + category} tone="warning" label={label} />;
+        return <AwardBadge key={userId + category} category={category} label={label} />;
       })}
     </View>
   );

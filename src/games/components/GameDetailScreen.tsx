@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
+import { GameChatButton } from "@/chat";
 import { ShareSheet, useShareMessage } from "@/components/ShareSheet";
 import {
   Badge,
@@ -23,6 +24,7 @@ import { useFormatMoney } from "@/ledger";
 import { shareToWhatsApp } from "@/lib/sharing";
 import { joinWithDots } from "@/lib/text";
 import { formatTime, formatTimeRange } from "@/lib/wallClock";
+import { GamePredictions } from "@/predictions";
 import { useClub, useDates } from "@/session";
 import { useGame, useGameActions, type GameActions } from "../hooks";
 import { createShareText, formatLevelRange } from "../text";
@@ -74,6 +76,7 @@ function GameFooter(props: GameProps & { actions: GameActions; onShare(): void }
     : { label: t("games.shareGame"), onPress: onShare };
   return (
     <View className="flex-row gap-2">
+      {hasChat && <GameChatButton gameId={game.id} />}
       {findPrimaryAction(game) ? (
         <GameActionButton
           game={game}
@@ -148,6 +151,7 @@ function GameDetail({ game, onRefresh }: GameProps & { onRefresh(): Promise<unkn
         <LineupCard game={game} actions={actions} />
         {game.result && <ResultCard game={game} score={game.result} />}
         {game.weather && <WeatherCard weather={game.weather} />}
+        <GamePredictions game={game} />
         <GameLinks game={game} shareMessage={shareMessage} />
         {game.status === "full" && game.waitlist.length > 0 && <WaitlistSection game={game} />}
         {game.allowedActions.includes("edit") && <ManagerSection game={game} actions={actions} />}

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { getPageItems } from "@/api/hooks";
+import { ClubSwitcher } from "@/clubs";
 import {
   CardsSkeleton,
   Chip,
@@ -13,9 +14,11 @@ import {
   TabHeader,
   Text,
 } from "@/components/ui";
+import { SetupChecklist } from "@/members";
 import { NotificationButton } from "@/notifications";
 import { useClub, useDates } from "@/session";
 import { FLOATING_SHADOW } from "@/theme/constants";
+import { TournamentSection } from "@/tournaments";
 import { GAME_FILTERS, useGameList, type GameFilter } from "../hooks";
 import { createOverviewRows, createRowsFromDate, groupByDay, type ListRow } from "../listRows";
 import { DayStrip } from "./DayStrip";
@@ -23,7 +26,12 @@ import { AwaitingResultCard, GameCard } from "./GameCard";
 import { GamesEmptyState } from "./GamesEmptyState";
 
 function ClubSections(): ReactNode {
-  return <View className="gap-3"></View>;
+  return (
+    <View className="gap-3">
+      <SetupChecklist />
+      <TournamentSection />
+    </View>
+  );
 }
 
 function Row({ row }: { row: ListRow }): ReactNode {
@@ -132,7 +140,7 @@ export function GamesScreen(): ReactNode {
   const rows = createRows();
   const header = (
     <TabHeader
-      title={club.name}
+      center={<ClubSwitcher />}
       actions={
         <>
           {isManager && (
