@@ -7,15 +7,16 @@ import type { Tournament, TournamentInput } from "../../src/modules/tournaments/
 import { createTournament } from "../../src/modules/tournaments/service.ts";
 import { createContextAt, getItemAt, getLocalTime, type DemoClub } from "./demoClub.ts";
 
+const SIDE_B_WIN = [
+  { a: 4, b: 6 },
+  { a: 2, b: 6 },
+];
 const SET_SCORES = [
   [
     { a: 6, b: 3 },
     { a: 7, b: 5 },
   ],
-  [
-    { a: 4, b: 6 },
-    { a: 2, b: 6 },
-  ],
+  SIDE_B_WIN,
   [
     { a: 6, b: 4 },
     { a: 3, b: 6 },
@@ -69,7 +70,7 @@ async function playMatches(
   matchCount: number,
 ): Promise<void> {
   const matches = tournament.matches.filter(({ isBye }) => !isBye).slice(0, matchCount);
-  for (const [index, { id: matchId, gameId, startsAt }] of matches.entries()) {
+  for (const [index, { id: matchId, gameId, startsAt, sideB }] of matches.entries()) {
     const isPast = startsAt && new Date(startsAt) < context.clock.getNow();
     const matchContext = isPast ? createContextAt(context, startsAt.slice(0, 16)) : context;
     if (tournament.pointsPerMatch) {
@@ -77,7 +78,9 @@ async function playMatches(
       const address = { tournamentId: tournament.id, matchId };
       await savePoints(matchContext, demo.manager, address, { A, B: POINTS_PER_MATCH - A });
     } else if (gameId) {
-      const sets = getItemAt(SET_SCORES, index);
+      // The test login wins an opening match, so that it has a next one.
+      const isPlayerOnSideB = sideB?.includes(demo.player.userId);
+      const sets = isPlayerOnSideB ? SIDE_B_WIN : getItemAt(SET_SCORES, index);
       await recordResult(matchContext, demo.manager, gameId, { outcome: "completed", sets });
     }
   }

@@ -74,7 +74,7 @@ export function BracketView({ tournament, onPressMatch }: MatchViewProps): React
         />
       )}
       <ScrollView key={firstRoundIndex} horizontal style={{ marginHorizontal: -SCREEN_PADDING }}>
-        <View className="flex-row px-5 pt-1">
+        <View className="flex-row px-5 pb-4 pt-1">
           {rounds.slice(firstRoundIndex).map((matches, columnIndex) => (
             <RoundColumn
               key={matches.length}

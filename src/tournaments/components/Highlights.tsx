@@ -13,15 +13,20 @@ import { AvatarStack } from "./AvatarStack";
 function ChampionCard({ champions }: { champions: Player[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const title = champions.length > 1 ? t("tournaments.champions") : t("tournaments.champion");
   return (
     <Entrance>
-      <View className="flex-row items-center gap-3 overflow-hidden rounded-card bg-accent p-4">
+      <View
+        role="region"
+        aria-label={title}
+        className="flex-row items-center gap-3 overflow-hidden rounded-card bg-accent p-4"
+      >
         <Stripes color={colors.onAccent} opacity={0.06} />
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-1.5">
             <Icon name="trophy" size={16} color="onAccent" />
             <Text role="heading" variant="small" weight="semibold" color="onAccent">
-              {champions.length > 1 ? t("tournaments.champions") : t("tournaments.champion")}
+              {title}
             </Text>
           </View>
           <Text variant="title" color="onAccent" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import clsx from "clsx";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { requestApi } from "@/api/client";
 import { useApiMutation } from "@/api/hooks";
 import type { Schemas } from "@/api/types";
@@ -12,6 +12,16 @@ import { getSideUserIds, listPlayers } from "../matches";
 import { SIDES, type Match, type Side, type Tournament } from "../types";
 import type { MatchSheetProps } from "../useMatchActions";
 import { AvatarStack } from "./AvatarStack";
+import { SCREEN_PADDING } from "./layout";
+
+const MIN_CELL_WIDTH = 54;
+
+/** Divides the sheet's width into equal columns that each fit a two-digit chip. */
+function useCellWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * SCREEN_PADDING;
+  return gridWidth / Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.max(fontScale, 1)));
+}
 
 type FormProps = { tournament: Tournament; match: Match; onSaved(): void };
 
@@ -19,6 +29,7 @@ type FormProps = { tournament: Tournament; match: Match; onSaved(): void };
 function PointsForm({ tournament, match, onSaved }: FormProps): ReactNode {
   const { t } = useTranslation();
   const total = tournament.pointsPerMatch ?? 0;
+  const cellWidth = useCellWidth();
   const [points, setPoints] = useState(match.points);
   const [activeSide, setActiveSide] = useState<Side>("A");
   const mutation = useApiMutation({
@@ -70,9 +81,9 @@ function PointsForm({ tournament, match, onSaved }: FormProps): ReactNode {
         })}
         hint={t("tournaments.points.hint", { total })}
       >
-        <View role="radiogroup" className="flex-row flex-wrap gap-1.5">
+        <View role="radiogroup" className="-m-[3px] flex-row flex-wrap">
           {Array.from({ length: total + 1 }, (_, pointCount) => (
-            <View key={pointCount} className="min-w-[52px]">
+            <View key={pointCount} className="p-[3px]" style={{ width: cellWidth }}>
               <Chip
                 role="radio"
                 label={String(pointCount)}

@@ -72,7 +72,7 @@ function ScheduleGrid({ tournament, matches, isMoving, onPressMatch }: GridProps
         ))}
       </View>
       <ScrollView horizontal>
-        <View className="flex-row gap-2 pe-5">
+        <View className="flex-row gap-2 pb-4 pe-5">
           {courts.map(({ id, name }) => (
             <View key={id} role="group" aria-label={name} className="gap-2" style={{ width }}>
               <View

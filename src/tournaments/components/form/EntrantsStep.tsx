@@ -63,11 +63,10 @@ function PartnerSlot({ onPress }: { onPress(): void }): ReactNode {
 type Props = {
   value: Entrants;
   entrantSize: number;
-  error?: string;
   onChange(value: Entrants): void;
 };
 
-export function EntrantsStep({ value: entrants, entrantSize, error, onChange }: Props): ReactNode {
+export function EntrantsStep({ value: entrants, entrantSize, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const playerSheet = useSheet();
   const [unpairedPlayer, setUnpairedPlayer] = useState<Player>();
@@ -80,11 +79,6 @@ export function EntrantsStep({ value: entrants, entrantSize, error, onChange }: 
   } as const;
   return (
     <>
-      {!!error && (
-        <Text role="alert" variant="small" weight="medium" color="loss">
-          {error}
-        </Text>
-      )}
       {entrants.length === 0 ? (
         <EmptyState
           icon="people-outline"

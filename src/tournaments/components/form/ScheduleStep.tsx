@@ -31,6 +31,7 @@ function CourtsField({ value, error, onChange }: CourtsProps): ReactNode {
           <Chip
             key={id}
             role="checkbox"
+            icon={value.includes(id) ? "checkmark" : "add"}
             label={name}
             isSelected={value.includes(id)}
             onPress={() => toggleCourt(id)}

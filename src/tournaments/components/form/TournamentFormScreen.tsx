@@ -81,6 +81,7 @@ function TournamentForm({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>("format");
+  const [entrantsError, setEntrantsError] = useState<string>();
   const apiForm = useApiForm({
     defaultValues,
     mutationFn: (values: TournamentValues) =>
@@ -99,17 +100,17 @@ function TournamentForm({
       return;
     }
     form.clearErrors();
+    setEntrantsError(undefined);
     setStep("entrants");
   }
 
   async function leaveEntrantsStep(): Promise<void> {
     const { error } = await preview.refetch();
     const message = getFieldErrors(error).entrants;
-    if (message) {
-      form.setError("entrants", { message });
-      return;
+    setEntrantsError(message);
+    if (!message) {
+      setStep("schedule");
     }
-    setStep("schedule");
   }
 
   const footers: Record<Step, ReactNode> = {
@@ -117,13 +118,20 @@ function TournamentForm({
       <Button label={t("common.continue")} endIcon="arrow-forward" onPress={leaveFormatStep} />
     ),
     entrants: (
-      <Button
-        label={t("common.continue")}
-        endIcon="arrow-forward"
-        requiresConnection
-        isLoading={preview.isFetching}
-        onPress={leaveEntrantsStep}
-      />
+      <>
+        {!!entrantsError && (
+          <Text role="alert" variant="small" weight="medium" color="loss">
+            {entrantsError}
+          </Text>
+        )}
+        <Button
+          label={t("common.continue")}
+          endIcon="arrow-forward"
+          requiresConnection
+          isLoading={preview.isFetching}
+          onPress={leaveEntrantsStep}
+        />
+      </>
     ),
     schedule: (
       <>
@@ -154,10 +162,10 @@ function TournamentForm({
           <FormValue control={control} name="entrants">
             {(field) => (
               <EntrantsStep
-                {...field}
+                value={field.value}
                 entrantSize={getEntrantSize(values)}
                 onChange={(entrants) => {
-                  form.clearErrors("entrants");
+                  setEntrantsError(undefined);
                   field.onChange(entrants);
                 }}
               />
