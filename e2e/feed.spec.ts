@@ -149,7 +149,7 @@ test("blocking a member hides their moments until they are unblocked", async ({ 
   await page.getByRole("button", { name: "Block Maya" }).click();
   await confirmDialog(page, "Block");
   await expect(page.getByText("No moments yet")).toBeVisible();
-  await page.getByRole("tab", { name: "Me" }).click();
+  await page.getByRole("tab", { name: "Me", exact: true }).click();
   await page.getByRole("button", { name: "Blocked members" }).click();
   await page.getByRole("button", { name: "Unblock Maya Levi" }).click();
   await page.getByRole("button", { name: "Back" }).click();

@@ -34,6 +34,7 @@ defineScreenshots("feed", async ({ club, player, t, openApp, capture }) => {
   await openSheet(page, t("feed.addMedia"));
   await capture(page, "new-moment-source");
   await chooseFromLibrary(page, PHOTO_PATH, t("media.library"));
+  await expect(page.getByRole("button", { name: t("feed.replaceMedia") })).toBeVisible();
   await openSheet(page, t("feed.gameLabel"));
   await capture(page, "new-moment-game");
   await page.getByRole("radio").nth(1).click();
@@ -87,4 +88,24 @@ defineScreenshots("propose match", async ({ club, manager, player, t, openApp, c
   await page.getByRole("button", { name: "Adam Novak" }).click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await capture(page, "propose-doubles");
+});
+
+defineScreenshots("proposal cards", async ({ api, t, openApp, capture }) => {
+  const { club, manager, players } = await api.createClub({ playerNames: ["Omar Haddad"] });
+  const localOptions = await Promise.all([1440, 2940, 4400].map(api.getLocalTime));
+  const createProposal = () =>
+    api.request(players[0], "POST", `/clubs/${club.id}/proposals`, {
+      toIds: [manager.id],
+      localOptions,
+    });
+  const { conversationId } = await createProposal();
+  const page = await openApp(manager, `/${club.id}/conversation/${conversationId}`);
+  await page.getByRole("radio").nth(1).click();
+  await capture(page, "proposal-pending");
+  await page.getByRole("button", { name: t("proposals.accept") }).click();
+  await expect(page.getByRole("button", { name: t("proposals.viewGame") })).toBeVisible();
+  await createProposal();
+  await page.getByRole("button", { name: t("proposals.decline") }).click();
+  await expect(page.getByText(t("proposals.statuses.declined"))).toBeVisible();
+  await capture(page, "proposal-answered");
 });
