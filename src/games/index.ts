@@ -1,6 +1,6 @@
 export { EditGameScreen } from "./components/EditGameScreen";
 export { GameDetailScreen } from "./components/GameDetailScreen";
-export { GameSettingsFields } from "./components/GameSettingsFields";
+export { FormatField, GameSettingsFields } from "./components/GameSettingsFields";
 export { GamesScreen } from "./components/GamesScreen";
 export { OpenGameScreen } from "./components/OpenGameScreen";
 export { RecordGameScreen } from "./components/RecordGameScreen";

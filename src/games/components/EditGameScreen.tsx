@@ -10,7 +10,7 @@ import { showSuccessToast } from "@/lib/toast";
 import { getSettingsValues, toGameBody, type GameValues } from "../formValues";
 import { useGame } from "../hooks";
 import { LineupField, StartFields } from "./GameFields";
-import { GameSettingsFields } from "./GameSettingsFields";
+import { FormatField, GameSettingsFields } from "./GameSettingsFields";
 
 function EditGameForm({ game }: { game: Schemas["Game"] }): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +55,7 @@ function EditGameForm({ game }: { game: Schemas["Game"] }): ReactNode {
     <Screen header={<Header title={t("games.editGame")} />} footer={footer}>
       <ScrollBody>
         <FormProvider {...apiForm.form}>
+          <FormatField />
           <LineupField label={t("games.form.lineup")} />
           <StartFields />
           <GameSettingsFields localStartsAt={localStartsAt} gameId={game.id} />

@@ -92,7 +92,7 @@ export function GameCard({ game }: Props): ReactNode {
         </View>
         <Lineup format={game.format} signups={game.signups} />
         {game.result && <ScoreLine game={game} score={game.result} />}
-        <GameAwards game={game} />
+        <GameAwards game={game} isOnePerPlayer />
       </Touchable>
       <CardFooter game={game} />
     </Card>

@@ -51,7 +51,7 @@ function GameHeader({ game, onShare }: GameProps & { onShare(): void }): ReactNo
         <Text variant="hero" color="onHeader" isNumeric maxFontSizeMultiplier={1.2}>
           {formatTimeRange(game.startsAt, game.endsAt)}
         </Text>
-        <View className="mt-2 flex-row flex-wrap gap-1.5">
+        <View className="mb-1 mt-2 flex-row flex-wrap gap-1.5">
           <Badge tone="header" label={game.court.name} />
           <Badge tone="header" label={t(`common.formats.${game.format}`)} />
           <Badge tone="header" label={formatLevelRange(t, game)} />
@@ -148,6 +148,8 @@ function GameDetail({ game, onRefresh }: GameProps & { onRefresh(): Promise<unkn
       footer={<GameFooter game={game} actions={actions} onShare={shareSheet.open} />}
     >
       <ScrollBody onRefresh={onRefresh}>
+        {/* Starts at the header's edge and scrolls over it, so no text lands on the gradient. */}
+        <View className="absolute inset-x-0 bottom-0 top-12 bg-background" />
         <LineupCard game={game} actions={actions} />
         {game.result && <ResultCard game={game} score={game.result} />}
         {game.weather && <WeatherCard weather={game.weather} />}

@@ -8,6 +8,8 @@ import { formatLevel } from "@/lib/text";
 import { MAX_LEVEL, MIN_LEVEL, type GameSettingsValues } from "../formValues";
 import { CourtField, type CourtBooking } from "./CourtField";
 
+// These fields read `GameSettingsValues` from a `FormProvider`.
+
 const FORMATS = ["singles", "doubles"] as const;
 const DURATION_RANGE = { min: 15, max: 360, step: 15 };
 const LEVEL_RANGE = { min: MIN_LEVEL, max: MAX_LEVEL, step: 0.5, formatValue: formatLevel };
@@ -46,13 +48,29 @@ function LevelFields(): ReactNode {
   );
 }
 
-type Props = CourtBooking & {
-  /** Shown under the format, which sets its number of slots. */
-  lineupField?: ReactNode;
-};
+export function FormatField(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<GameSettingsValues>();
+  return (
+    <FormValue control={control} name="format">
+      {({ value, onChange }) => (
+        <Field label={t("games.form.format")}>
+          <SegmentedControl
+            options={FORMATS.map((format) => ({
+              value: format,
+              label: t(`common.formats.${format}`),
+            }))}
+            value={value}
+            onChange={onChange}
+          />
+        </Field>
+      )}
+    </FormValue>
+  );
+}
 
-/** The fields of `GameSettingsValues`, inside a `FormProvider`. */
-export function GameSettingsFields({ lineupField, ...booking }: Props): ReactNode {
+/** Duration, court, levels and fee. `FormatField` is apart, so that it can sit beside a lineup. */
+export function GameSettingsFields(booking: CourtBooking): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<GameSettingsValues>();
   return (
@@ -68,21 +86,6 @@ export function GameSettingsFields({ lineupField, ...booking }: Props): ReactNod
         )}
       </FormValue>
       <CourtField {...booking} />
-      <FormValue control={control} name="format">
-        {({ value, onChange }) => (
-          <Field label={t("games.form.format")}>
-            <SegmentedControl
-              options={FORMATS.map((format) => ({
-                value: format,
-                label: t(`common.formats.${format}`),
-              }))}
-              value={value}
-              onChange={onChange}
-            />
-          </Field>
-        )}
-      </FormValue>
-      {lineupField}
       <LevelFields />
       <FormValue control={control} name="feeAmount">
         {(field) => (

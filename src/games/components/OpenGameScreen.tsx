@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { requestApi } from "@/api/client";
+import type { Schemas } from "@/api/types";
 import { useApiForm, useDiscardConfirmation } from "@/api/useApiForm";
 import {
   Button,
@@ -18,12 +19,11 @@ import {
 import { navigateBack } from "@/lib/navigation";
 import { showSuccessToast } from "@/lib/toast";
 import { addCalendarDays, formatTime, getDatePart, parseWallClock } from "@/lib/wallClock";
-import type { Schemas } from "@/api/types";
 import { useAccount, useClub, useDates } from "@/session";
 import { createDefaultValues, getDefaultStart, toGameBody, type GameValues } from "../formValues";
 import { useScheduleSavedToast } from "../hooks";
 import { LineupField, StartFields } from "./GameFields";
-import { GameSettingsFields } from "./GameSettingsFields";
+import { FormatField, GameSettingsFields } from "./GameSettingsFields";
 
 const DEFAULT_SCHEDULE_DAYS = 12 * 7;
 
@@ -34,11 +34,14 @@ function createGameOrSchedule(
   { isWeekly, until, ...values }: Values,
 ): Promise<Schemas["Game"] | Schemas["SavedSchedule"]> {
   const params = { clubId };
-  const gameBody = { ...toGameBody(values), id };
   if (!isWeekly) {
-    return requestApi("post", "/clubs/{clubId}/games", { params, body: gameBody });
+    return requestApi("post", "/clubs/{clubId}/games", {
+      params,
+      body: { ...toGameBody(values), id },
+    });
   }
-  const { localStartsAt, signups: _, ...settings } = gameBody;
+  const { localStartsAt, durationMin, courtId, levelMin, levelMax, format, feeAmount } = values;
+  const settings = { id, durationMin, courtId, levelMin, levelMax, format, feeAmount };
   const recurrence = {
     weekday: parseWallClock(localStartsAt).getUTCDay(),
     time: formatTime(localStartsAt),
@@ -121,10 +124,9 @@ export function OpenGameScreen(props: { date?: string; isWeekly: boolean }): Rea
               )}
             </FormValue>
           )}
-          <GameSettingsFields
-            localStartsAt={localStartsAt}
-            lineupField={!isWeekly && <LineupField label={t("games.form.optionalLineup")} />}
-          />
+          <FormatField />
+          <GameSettingsFields localStartsAt={localStartsAt} />
+          {!isWeekly && <LineupField label={t("games.form.optionalLineup")} />}
         </FormProvider>
       </ScrollBody>
     </Screen>

@@ -14,7 +14,7 @@ import {
   type GameValues,
 } from "../formValues";
 import { LineupField, StartFields } from "./GameFields";
-import { GameSettingsFields } from "./GameSettingsFields";
+import { FormatField, GameSettingsFields } from "./GameSettingsFields";
 
 export function RecordGameScreen(): ReactNode {
   const { t } = useTranslation();
@@ -51,6 +51,7 @@ export function RecordGameScreen(): ReactNode {
     <Screen header={<Header title={t("games.recordGame")} />} footer={footer}>
       <ScrollBody>
         <FormProvider {...apiForm.form}>
+          <FormatField />
           <LineupField label={t("games.form.whoPlayed")} />
           <StartFields maxDate={today} />
           <GameSettingsFields localStartsAt={localStartsAt} />

@@ -18,6 +18,7 @@ import {
   Text,
 } from "@/components/ui";
 import {
+  FormatField,
   GameSettingsFields,
   getSettingsValues,
   useScheduleSavedToast,
@@ -91,6 +92,7 @@ function EditScheduleForm({ schedule }: { schedule: Schemas["Schedule"] }): Reac
           )}
         </FormValue>
         <FormProvider {...form}>
+          <FormatField />
           <GameSettingsFields />
         </FormProvider>
         <EndScheduleButton scheduleId={scheduleId} onEnded={() => setIsEnded(true)} />

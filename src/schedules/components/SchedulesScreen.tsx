@@ -18,6 +18,7 @@ import {
 } from "@/components/ui";
 import { describeGame } from "@/games";
 import { useFormatMoney } from "@/ledger";
+import { joinWithDots } from "@/lib/text";
 import { useClub, useDates } from "@/session";
 import { getWeekdayDate } from "../weekdays";
 
@@ -27,6 +28,7 @@ function ScheduleCard({ schedule }: { schedule: Schemas["Schedule"] }): ReactNod
   const { formatDate } = useDates();
   const formatMoney = useFormatMoney();
   const weekday = formatDate(getWeekdayDate(schedule.weekday), { weekday: "long" });
+  const fee = schedule.feeAmount !== null && formatMoney(schedule.feeAmount);
   const until = formatDate(schedule.until, { dateStyle: "medium" });
   return (
     <Touchable onPress={() => router.push(`/${clubId}/edit-schedule/${schedule.id}`)}>
@@ -38,7 +40,7 @@ function ScheduleCard({ schedule }: { schedule: Schemas["Schedule"] }): ReactNod
           <View className="flex-1">
             <Text variant="heading">{t("games.everyWeek", { weekday, time: schedule.time })}</Text>
             <Text variant="caption" color="muted">
-              {describeGame(t, schedule)}
+              {joinWithDots(describeGame(t, schedule), fee)}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} color="muted" />
@@ -46,9 +48,6 @@ function ScheduleCard({ schedule }: { schedule: Schemas["Schedule"] }): ReactNod
         <View className="flex-row flex-wrap gap-1.5">
           <Badge label={t("schedules.upcomingCount", { count: schedule.upcomingGameCount })} />
           <Badge tone="neutral" label={t("schedules.until", { date: until })} />
-          {schedule.feeAmount !== null && (
-            <Badge tone="neutral" label={formatMoney(schedule.feeAmount)} />
-          )}
         </View>
       </Card>
     </Touchable>
