@@ -1,6 +1,8 @@
-import { eq } from "drizzle-orm";
+import { subDays } from "date-fns";
+import { eq, lt } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../src/context.ts";
 import { users } from "../../src/modules/accounts/tables.ts";
+import { notifications } from "../../src/modules/notifications/tables.ts";
 import { createDemoClub, DEMO_MANAGER_EMAIL } from "./createDemoClub.ts";
 import { seedSteps } from "./registry.ts";
 
@@ -14,5 +16,9 @@ export async function seedDemoData(context: Context): Promise<void> {
     for (const runSeedStep of seedSteps) {
       await runSeedStep(context, demo);
     }
+    await context.database
+      .update(notifications)
+      .set({ isRead: true })
+      .where(lt(notifications.createdAt, subDays(context.clock.getNow(), 1)));
   });
 }

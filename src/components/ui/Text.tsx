@@ -1,6 +1,6 @@
 import clsx from "clsx";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import type { ColorName } from "@/theme/createTheme";
 import { useTheme } from "@/theme/ThemeProvider";
 
@@ -62,7 +62,12 @@ export function Text({
         ALIGN_CLASSES[align],
         className,
       )}
-      style={[{ color: colors[color] }, isNumeric && { fontVariant: ["tabular-nums"] }, style]}
+      // NativeWind appends to a style array in place, which would keep the classes of earlier renders.
+      style={StyleSheet.flatten([
+        { color: colors[color] },
+        isNumeric && { fontVariant: ["tabular-nums"] },
+        style,
+      ])}
       {...props}
     />
   );
