@@ -4,3 +4,4 @@ export { CreateClubScreen } from "./components/CreateClubScreen";
 export { InviteSheet } from "./components/InviteSheet";
 export { ManagerGuard } from "./components/ManagerGuard";
 export { SearchableOptions } from "./components/SearchableOptions";
+export { formatClubSize } from "./formatClubSize";

@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,7 +10,7 @@ import { LookFields } from "./LookFields";
 
 type Props = { title: string; clubForm: ClubForm; isCurrencyFixed?: boolean; footer: ReactNode };
 
-/** The layout of Create club and Club settings. The whole screen takes the unsaved colors. */
+/** The layout of Create club and Club settings. It and its sheets take the unsaved colors. */
 export function ClubFormScreen({
   title,
   clubForm,
@@ -21,30 +22,32 @@ export function ClubFormScreen({
   const [primaryColor, accentColor] = useWatch({ control, name: ["primaryColor", "accentColor"] });
   return (
     <ThemeProvider brand={{ primaryColor, accentColor }}>
-      <Screen
-        header={
-          <Header title={title}>
-            <SegmentedControl
-              surface="header"
-              options={[
-                { value: "look", label: t("clubs.form.look") },
-                { value: "details", label: t("clubs.form.details") },
-              ]}
-              value={section}
-              onChange={setSection}
-            />
-          </Header>
-        }
-        footer={footer}
-      >
-        <ScrollBody key={section}>
-          {section === "look" ? (
-            <LookFields form={form} />
-          ) : (
-            <DetailFields control={control} isCurrencyFixed={isCurrencyFixed} />
-          )}
-        </ScrollBody>
-      </Screen>
+      <BottomSheetModalProvider>
+        <Screen
+          header={
+            <Header title={title}>
+              <SegmentedControl
+                surface="header"
+                options={[
+                  { value: "look", label: t("clubs.form.look") },
+                  { value: "details", label: t("clubs.form.details") },
+                ]}
+                value={section}
+                onChange={setSection}
+              />
+            </Header>
+          }
+          footer={footer}
+        >
+          <ScrollBody key={section}>
+            {section === "look" ? (
+              <LookFields form={form} />
+            ) : (
+              <DetailFields control={control} isCurrencyFixed={isCurrencyFixed} />
+            )}
+          </ScrollBody>
+        </Screen>
+      </BottomSheetModalProvider>
     </ThemeProvider>
   );
 }

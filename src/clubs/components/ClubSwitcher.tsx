@@ -16,6 +16,7 @@ import {
 } from "@/components/ui";
 import { joinWithDots } from "@/lib/text";
 import { useAccount, useClub } from "@/session";
+import { formatClubSize } from "../formatClubSize";
 
 function ClubListSheet(sheet: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -98,10 +99,7 @@ export function ClubSwitcher(): ReactNode {
             <Icon name="chevron-down" size={16} color="onHeader" />
           </View>
           <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
-            {joinWithDots(
-              t("clubs.memberCount", { count: club.memberCount }),
-              t("clubs.courtCount", { count: club.courts.length }),
-            )}
+            {formatClubSize(t, club)}
           </Text>
         </View>
       </Touchable>

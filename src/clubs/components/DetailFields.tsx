@@ -32,6 +32,7 @@ export function DetailFields({ control, isCurrencyFixed }: Props): ReactNode {
         name="paymentLink"
         label={t("clubs.form.paymentLink")}
         hint={t("clubs.form.paymentLinkHint")}
+        placeholder="https://"
         icon="link-outline"
         inputMode="url"
         autoCapitalize="none"

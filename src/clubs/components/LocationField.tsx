@@ -23,6 +23,25 @@ function formatLocation({ name, latitude, longitude }: ClubLocation): string {
   return name ?? isolateLeftToRight(`${latitude.toFixed(4)}, ${longitude.toFixed(4)}`);
 }
 
+function LocationRow({
+  location,
+  onPress,
+}: {
+  location: ClubLocation;
+  onPress(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [city, ...regions] = location.name?.split(", ") ?? [];
+  return (
+    <ListRow
+      icon="location-outline"
+      title={city ?? formatLocation(location)}
+      subtitle={city ? regions.join(", ") : t("clubs.location.point")}
+      onPress={onPress}
+    />
+  );
+}
+
 type ResultsProps = { search: string; onSelect(location: ClubLocation): void };
 
 function LocationResults({ search, onSelect }: ResultsProps): ReactNode {
@@ -46,11 +65,9 @@ function LocationResults({ search, onSelect }: ResultsProps): ReactNode {
         ) : (
           <ListCard>
             {items.map((location) => (
-              <ListRow
+              <LocationRow
                 key={`${location.latitude},${location.longitude}`}
-                icon="location-outline"
-                title={formatLocation(location)}
-                subtitle={location.name ? undefined : t("clubs.location.point")}
+                location={location}
                 onPress={() => onSelect(location)}
               />
             ))}
@@ -105,7 +122,7 @@ export function LocationField({ value, error, onChange }: Props): ReactNode {
         text={value ? formatLocation(value) : undefined}
         onPress={sheet.open}
       />
-      <Sheet {...sheet.props} title={t("clubs.location.label")} isTall>
+      <Sheet {...sheet.props} title={t("clubs.location.title")} isTall>
         <LocationSearch onSelect={selectLocation} />
         {value && (
           <Button

@@ -28,6 +28,7 @@ export function LookFields({ form }: { form: UseFormReturn<ClubValues> }): React
         control={control}
         name="name"
         label={t("clubs.form.name")}
+        placeholder={t("clubs.form.namePlaceholder")}
         autoCapitalize="words"
       />
       <LogoField club={club} onChange={(newLogo) => setValue("logo", newLogo, AS_USER_EDIT)} />

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
-import { InviteSheet, ManagerGuard } from "@/clubs";
+import { formatClubSize, InviteSheet, ManagerGuard } from "@/clubs";
 import {
   Badge,
   ClubLogo,
@@ -21,7 +21,6 @@ import {
   type BadgeTone,
   type IconName,
 } from "@/components/ui";
-import { joinWithDots } from "@/lib/text";
 import { useClub } from "@/session";
 import { CARD_SHADOW } from "@/theme/constants";
 import { useOverviewQuery } from "../hooks";
@@ -88,10 +87,7 @@ function ManageHeader(): ReactNode {
             {club.name}
           </Text>
           <Text variant="small" color="onHeaderMuted">
-            {joinWithDots(
-              t("clubs.memberCount", { count: club.memberCount }),
-              t("clubs.courtCount", { count: club.courts.length }),
-            )}
+            {formatClubSize(t, club)}
           </Text>
         </View>
       </View>

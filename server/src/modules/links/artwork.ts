@@ -17,6 +17,13 @@ export function getTextColor(background: string): string {
   return colord(background).contrast(WHITE) >= MIN_TEXT_CONTRAST ? WHITE : BLACK;
 }
 
+/** Returns the first letters of the first two words. Arabic letters would join, so it takes one. */
+export function getInitials(name: string): string {
+  const letters = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? [...name].slice(0, 1);
+  const letterCount = /^\p{Script=Arabic}/u.test(name) ? 1 : 2;
+  return letters.slice(0, letterCount).join("").toUpperCase();
+}
+
 /** Returns a tilted court as an SVG group, for a view box of 1200 by 630. */
 export function renderCourtLines({ primaryColor }: Brand): string {
   return `<g transform="translate(520 -60) rotate(18)" fill="none" stroke="${getTextColor(primaryColor)}" stroke-opacity=".14" stroke-width="6">

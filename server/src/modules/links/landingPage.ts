@@ -6,7 +6,7 @@ import { LANGUAGES, type Language } from "../../i18n/languages.ts";
 import { getTranslator, type Translator } from "../../i18n/translate.ts";
 import type { ClubRow } from "../clubs/tables.ts";
 import { toClubPreview } from "../clubs/views.ts";
-import { DEFAULT_BRAND, renderBall, renderCourtLines } from "./artwork.ts";
+import { DEFAULT_BRAND, getInitials, renderBall, renderCourtLines } from "./artwork.ts";
 import { renderPageStyle } from "./pageStyle.ts";
 import { PREVIEW_IMAGE_SIZE } from "./previewImage.ts";
 
@@ -37,15 +37,21 @@ function renderOpenGraphTags({ PUBLIC_URL }: Config, { kind, club, path, t }: Pa
     .join("\n");
 }
 
+function renderLogo(context: Context, club: ClubRow | undefined): string {
+  if (!club) {
+    return `<svg class="logo" viewBox="0 0 100 100" aria-hidden="true">${renderBall(DEFAULT_BRAND)}</svg>`;
+  }
+  const { logoUrl } = toClubPreview(context, club);
+  return logoUrl
+    ? `<img class="logo" src="${escapeHtml(logoUrl)}" alt="">`
+    : `<div class="logo" aria-hidden="true">${escapeHtml(getInitials(club.name))}</div>`;
+}
+
 function renderHeader(context: Context, { club, t }: Page): string {
   const brand = club ?? DEFAULT_BRAND;
-  const logoUrl = club && toClubPreview(context, club).logoUrl;
-  const logo = logoUrl
-    ? `<img class="logo" src="${escapeHtml(logoUrl)}" alt="">`
-    : `<svg class="logo" viewBox="0 0 100 100" aria-hidden="true">${renderBall(brand)}</svg>`;
   return `<header>
 <svg class="court" viewBox="0 0 1200 630" preserveAspectRatio="xMidYMid slice" aria-hidden="true">${renderCourtLines(brand)}</svg>
-${logo}
+${renderLogo(context, club)}
 <h1 dir="auto">${escapeHtml(club?.name ?? APP_NAME)}</h1>
 ${club ? `<p>${escapeHtml(t(`links.sports.${club.sport}`))}</p>` : ""}
 </header>`;

@@ -12,7 +12,7 @@ body { background: var(--background); color: var(--text); font: 16px/1.45 system
 header { position: relative; padding: 64px 20px 104px; background: ${primaryColor}; color: ${onPrimary}; clip-path: polygon(0 0, 100% 0, 100% 86%, 0 100%); }
 header > * { position: relative; }
 header .court { position: absolute; inset: 0; width: 100%; height: 100%; }
-.logo { width: 96px; height: 96px; border-radius: 26px; object-fit: cover; background: ${accentColor}; }
+.logo { display: block; width: 96px; height: 96px; margin: auto; border-radius: 26px; object-fit: cover; background: ${accentColor}; color: ${getTextColor(accentColor)}; font: 700 36px/96px system-ui, sans-serif; }
 h1 { margin-top: 12px; font-size: 32px; line-height: 1.15; }
 main { position: relative; display: grid; gap: 16px; width: min(100% - 40px, 420px); margin: -64px auto 24px; padding: 24px 20px; border: 1px solid var(--border); border-radius: 22px; background: var(--card); }
 h2 { font-size: 22px; line-height: 1.2; }

@@ -55,6 +55,14 @@ describe("landing pages", () => {
     expect(text).not.toContain("<b>");
   });
 
+  it("shows the initials of a club without a logo", async () => {
+    const { club } = await createClub({ name: "riverside padel club" });
+
+    const { text } = await createClient().get(`/club/${club.inviteCode}`);
+
+    expect(text).toContain(">RP</div>");
+  });
+
   it("shows the invite code only on the invite page", async () => {
     const { club } = await createClub();
 
