@@ -49,10 +49,7 @@ export function CardDetailSheet({ card, canTrade, ...sheet }: Props): ReactNode 
           <Statistic label={t("cards.losses")} value={card.lossCount} />
         </View>
         {card.form.length > 0 && (
-          <ListRow
-            title={t("cards.form")}
-            end={<FormStrip form={card.form.map((isWin) => (isWin ? "win" : "loss"))} />}
-          />
+          <ListRow title={t("cards.form")} end={<FormStrip form={card.form} />} />
         )}
         <ListRow
           title={t("cards.viewProfile")}

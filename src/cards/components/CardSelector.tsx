@@ -10,7 +10,8 @@ import type { CollectionQuery } from "../hooks";
 import { CardRowSkeleton } from "./CollectionGrid";
 import { getCardLabel, PlayerCard } from "./PlayerCard";
 
-const CARD_WIDTH = 112;
+/** On common phone widths the last visible card is cut off, which shows that the list scrolls. */
+const CARD_WIDTH = 128;
 
 type OptionProps = {
   card: Schemas["Card"];
@@ -29,7 +30,7 @@ function CardOption({ card, isSelected, isDisabled, onPress }: OptionProps): Rea
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        "rounded-[17px] border-[3px] p-0.5",
+        "rounded-[19px] border-[3px] p-0.5",
         isSelected ? "border-link" : "border-transparent",
       )}
     >

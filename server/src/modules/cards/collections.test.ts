@@ -76,7 +76,7 @@ describe("a collection", () => {
 
     const { items } = await getCollection(setup.manager, setup.club);
 
-    expect(items).toMatchObject([{ rating: 1516, winCount: 1, lossCount: 0, form: [true] }]);
+    expect(items).toMatchObject([{ rating: 1516, winCount: 1, lossCount: 0, form: ["win"] }]);
   });
 
   it("keeps the card of a deleted account without its name", async () => {

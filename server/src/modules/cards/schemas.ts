@@ -2,6 +2,7 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { clubTimeSchema, idSchema } from "../../http/validation.ts";
 import { playerSchema } from "../accounts/schemas.ts";
+import { formEntrySchema } from "../statistics/schemas.ts";
 import { MAX_CARDS_PER_TRADE_SIDE, TRADE_ACTIONS } from "./rules.ts";
 import { RARITIES, TRADE_STATUSES } from "./tables.ts";
 
@@ -17,7 +18,7 @@ export const cardSchema = z
     rating: z.number().nullable().describe("The subject's current rating"),
     winCount: z.number(),
     lossCount: z.number(),
-    form: z.array(z.boolean()).describe("The last five results, oldest first; true is a win"),
+    form: z.array(formEntrySchema).describe("The last five results, oldest first"),
   })
   .meta({ id: "Card" });
 

@@ -5,6 +5,7 @@ import type { Member } from "../../http/access.ts";
 import { playerColumns, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { users } from "../accounts/tables.ts";
 import { playerRatings } from "../ratings/tables.ts";
+import { toFormEntry } from "../statistics/standings.ts";
 import type { Card } from "./schemas.ts";
 import { cards, RARITIES, type CardRow } from "./tables.ts";
 
@@ -30,19 +31,21 @@ export const cardViewColumns = {
   },
 };
 
-type Statistics = Pick<Card, "rating" | "winCount" | "lossCount" | "form">;
+type Statistics = Pick<Card, "rating" | "winCount" | "lossCount"> & { form: boolean[] };
 type CardViewRow = CardRow & { subject: PlayerRow; statistics: Statistics | null };
 
 const UNRATED_STATISTICS: Statistics = { rating: null, winCount: 0, lossCount: 0, form: [] };
 
 export function toCard(context: Context, viewer: Member, row: CardViewRow): Card {
+  const statistics = row.statistics ?? UNRATED_STATISTICS;
   return {
     id: row.id,
     ownerId: row.ownerId,
     rarity: row.rarity,
     issuedMonth: row.issuedMonth,
     subject: toPlayer(context, viewer, row.subject),
-    ...(row.statistics ?? UNRATED_STATISTICS),
+    ...statistics,
+    form: statistics.form.map(toFormEntry),
   };
 }
 
