@@ -14,7 +14,7 @@ import {
   type BadgeTone,
   type IconName,
 } from "@/components/ui";
-import { getFirstName, joinWithDots } from "@/lib/text";
+import { getFirstName } from "@/lib/text";
 import { useClub, useDates } from "@/session";
 import { useAnswerProposal } from "../hooks";
 
@@ -160,17 +160,19 @@ export function ProposalCard({ proposal }: Props): ReactNode {
   const sides = { first: formatSide(proposal.fromPlayers), second: formatSide(proposal.toPlayers) };
   return (
     <View className="w-[290px] max-w-full gap-2 rounded-[18px] border border-border bg-card p-3.5">
-      <View className="gap-0.5 pb-1">
+      <View className="gap-1 pb-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight="semibold">{t("proposals.cardTitle")}</Text>
           <Badge label={t(`common.formats.${proposal.format}`)} />
         </View>
-        <Text variant="caption" color="muted">
-          {joinWithDots(
-            t("proposals.sides", sides),
-            t("proposals.minutes", { minutes: proposal.durationMin }),
-          )}
-        </Text>
+        <View className="flex-row justify-between gap-3">
+          <Text variant="caption" color="muted" className="shrink">
+            {t("proposals.sides", sides)}
+          </Text>
+          <Text variant="caption" color="muted" isNumeric>
+            {t("proposals.minutes", { minutes: proposal.durationMin })}
+          </Text>
+        </View>
       </View>
       {proposal.allowedActions.includes("accept") ? (
         <AnswerForm key={proposal.id} proposal={proposal} />

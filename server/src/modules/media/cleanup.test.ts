@@ -3,6 +3,7 @@ import { utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { addDays, subDays } from "date-fns";
 import { describe, expect, it } from "vitest";
+import { createPrivateChat, postMessage } from "../../../test/chatFactories.ts";
 import { createClub, createUser, uploadPhoto } from "../../../test/factories.ts";
 import { createMoment } from "../../../test/mediaFactories.ts";
 import { clock, context, runJobs, START_TIME } from "../../../test/testServer.ts";
@@ -58,6 +59,16 @@ describe("the cleanup", () => {
     await runCleanupAfter(30);
 
     expect(isStored(moment.media.id)).toBe(true);
+  });
+
+  it("keeps the file of a message", async () => {
+    const { sender, conversation } = await createPrivateChat();
+    const photo = await uploadPhoto(sender);
+    await postMessage(sender, conversation, { mediaUrl: photo.url });
+
+    await runCleanupAfter(30);
+
+    expect(isStored(photo.id)).toBe(true);
   });
 
   it("keeps a profile photo", async () => {
