@@ -77,3 +77,16 @@ defineScreenshots("enter a pickleball result", async ({ api, t, openApp, capture
   await page.getByRole("radio").first().scrollIntoViewIfNeeded();
   await capture(page, "enter-result-offline");
 });
+
+defineScreenshots("ranking states", async ({ club, player, t, openApp, capture }) => {
+  const page = await openApp(player, `/${club.id}/me`);
+  await page.getByRole("tab", { name: t("players.lists.opponent") }).click();
+  await capture(page, "me-statistics");
+
+  // The skeleton stays while the query retries.
+  await page.route("**/clubs/*/ranking*", (route) => route.abort());
+  await page.getByRole("tab", { name: t("tabs.ranking") }).click();
+  await capture(page, "ranking-loading", { isLoading: true });
+  await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
+  await capture(page, "ranking-error");
+});

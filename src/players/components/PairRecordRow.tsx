@@ -1,3 +1,4 @@
+import clsx from "clsx";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +17,8 @@ import {
   Touchable,
   useSheet,
 } from "@/components/ui";
-import { getFirstName } from "@/lib/text";
+import { useIsRightToLeft } from "@/i18n/language";
+import { getFirstName, isolateLeftToRight } from "@/lib/text";
 import { useClub } from "@/session";
 import { usePlayerResults } from "../hooks";
 import { PlayerResultRow } from "./PlayerResultRow";
@@ -84,6 +86,8 @@ export function PairRecordRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = useSheet();
   const { name, winCount, lossCount } = record;
+  // The bar keeps the order of the numbers beside it: wins, then losses.
+  const leftToRightClass = useIsRightToLeft() ? "flex-row-reverse" : "flex-row";
   const titleKey = relation === "partner" ? "players.gamesWith" : "players.gamesAgainst";
   return (
     <>
@@ -96,20 +100,15 @@ export function PairRecordRow(props: Props): ReactNode {
         <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
           {name}
         </Text>
-        <View className="h-1.5 w-1/4 flex-row gap-0.5">
+        <View className={clsx("h-1.5 w-1/4 gap-0.5", leftToRightClass)}>
           {winCount > 0 && <View className="rounded-full bg-winFill" style={{ flex: winCount }} />}
           {lossCount > 0 && (
             <View className="rounded-full bg-lossFill" style={{ flex: lossCount }} />
           )}
         </View>
-        {/* Separate texts mirror with the bar, so the wins stay on the green side. */}
-        <View className="min-w-9 flex-row justify-end">
-          {[winCount, "–", lossCount].map((part, index) => (
-            <Text key={index} variant="small" weight="bold" isNumeric>
-              {part}
-            </Text>
-          ))}
-        </View>
+        <Text variant="small" weight="bold" align="end" isNumeric className="min-w-9">
+          {isolateLeftToRight(`${winCount}–${lossCount}`)}
+        </Text>
       </Touchable>
       <Sheet {...sheet.props} title={t(titleKey, { name: getFirstName(name) })}>
         <PairResults {...props} onClose={sheet.close} />

@@ -29,7 +29,7 @@ export function PlayerResultRow({ result, onBeforeOpen }: Props): ReactNode {
     <Touchable onPress={openResult} className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
       <OutcomeMark outcome={score.winnerSide === side ? "win" : "loss"} isLarge />
       <View className="flex-1">
-        <Text variant="small" weight="semibold" numberOfLines={1}>
+        <Text variant="small" weight="semibold" numberOfLines={2}>
           {t("players.against", { name: names })}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>

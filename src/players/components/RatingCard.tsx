@@ -21,7 +21,7 @@ function MonthChange({ value }: { value: number }): ReactNode {
       variant="caption"
       weight="medium"
       color={value < 0 ? "loss" : "win"}
-      numberOfLines={1}
+      numberOfLines={2}
       className="shrink"
     >
       {t("players.monthChange", { change: formatSignedNumber(value) })}
@@ -72,7 +72,7 @@ export function RatingCard({ profile }: { profile: Profile }): ReactNode {
           )}
         </View>
         <View className="flex-row items-center gap-2">
-          <View className="flex-1 flex-row items-baseline gap-1.5">
+          <View className="min-h-9 flex-1 flex-row items-center gap-2">
             <Text variant="title" isNumeric>
               {ratings.at(selectedIndex ?? -1)}
             </Text>

@@ -43,7 +43,7 @@ export function RankingRow({ row, isViewer }: Props): ReactNode {
         <Text variant="small" weight="semibold" numberOfLines={1}>
           {row.name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="caption" color="muted">
             {rating === null ? t("ranking.unrated") : t("ranking.record", { winCount, lossCount })}
           </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { isRetryableError } from "@/api/errors";
 import { useDiscardConfirmation } from "@/api/useApiForm";
 import { Button, Header, Screen, ScrollBody, Text } from "@/components/ui";
@@ -12,6 +13,9 @@ import { PreviewCard } from "./PreviewCard";
 import { CellKeypad, ScoreOptions, WinnerChoice } from "./ScoreControls";
 import { ScoreGrid } from "./ScoreGrid";
 
+/** On a shorter screen the preview goes below the keypad, so that no key needs scrolling. */
+const MIN_TALL_SCREEN_HEIGHT = 760;
+
 export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): ReactNode {
   const { apiForm, draft, setDraft, isCorrection } = form;
   const { t } = useTranslation();
@@ -20,6 +24,8 @@ export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): 
   const preview = useResultPreview(game.id, input);
   const isRefused = preview.isError && !isRetryableError(preview.error);
   const hasSets = draft.outcome !== "walkover";
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const previewCard = <PreviewCard game={game} draft={draft} preview={preview} />;
   useDiscardConfirmation(apiForm);
   return (
     <Screen
@@ -46,11 +52,12 @@ export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): 
             onSelectCell={(cursor) => setDraft({ ...draft, cursor })}
           />
         )}
-        <PreviewCard game={game} draft={draft} preview={preview} />
+        {isTallScreen && previewCard}
         {draft.outcome !== "completed" && (
           <WinnerChoice game={game} draft={draft} onChange={setDraft} />
         )}
         {hasSets && <CellKeypad game={game} draft={draft} onChange={setDraft} />}
+        {!isTallScreen && previewCard}
         <ScoreOptions draft={draft} onChange={setDraft} />
       </ScrollBody>
     </Screen>
