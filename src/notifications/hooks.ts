@@ -23,7 +23,7 @@ export function useOpenNotification(): (notificationId: string, link: string) =>
     onError: null,
   });
   return (notificationId, link) => {
-    router.navigate(link as Href, { withAnchor: true });
+    router.navigate(link as Href);
     markRead(notificationId);
   };
 }

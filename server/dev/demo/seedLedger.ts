@@ -85,7 +85,7 @@ export async function seedLedger(context: Context, demo: DemoClub): Promise<void
     kind: "payment",
     amount: 9000,
     note: "Two months in advance",
-    userIds: getUserIds(demo, ["Noa Katz", "Rui Costa"]),
+    userIds: getUserIds(demo, ["Noa Katz"]),
   });
   await seedGameFee(context, demo);
   await sendManualReminders(createContextOnDay(context, -2), demo.manager, [

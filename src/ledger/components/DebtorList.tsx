@@ -23,9 +23,11 @@ function DebtSummary({ owedAmount }: { owedAmount: number }): ReactNode {
           {formatMoney(owedAmount)}
         </Text>
       </View>
-      <Text variant="caption" color="muted">
-        {t(paymentLink ? "ledger.reminders.automatic" : "ledger.paymentLink.missing")}
-      </Text>
+      {paymentLink && (
+        <Text variant="caption" color="muted">
+          {t("ledger.reminders.automatic")}
+        </Text>
+      )}
     </View>
   );
 }
