@@ -1,4 +1,5 @@
 import { confirmDialog, expect, getVisibleText, test } from "./support/fixtures";
+import { pressKeys } from "./support/results";
 import {
   createDrawnTournament,
   createTournament,
@@ -103,6 +104,45 @@ test("a player follows a groups tournament live to its champion", async ({ api, 
   );
   const groupWinner = players.find(({ userId }) => userId === groups[0].standings[0].userIds[0]);
   await expect(page.getByRole("region", { name: "Champion" })).toContainText(groupWinner.name);
+});
+
+test("a manager plays a groups tournament to its champion from the schedule", async ({
+  api,
+  openApp,
+}) => {
+  const setup = await api.createClub({ playerNames: FOUR_NAMES });
+  const tournament = await createDrawnTournament(api, setup, {
+    type: "groups",
+    groupCount: 2,
+    courtIds: [setup.club.courts[0].id],
+  });
+  const page = await openApp(setup.manager, `/${setup.club.id}`);
+  await page.getByRole("button", { name: /^Winter Cup/ }).click();
+  await page.getByRole("tab", { name: "Schedule" }).click();
+
+  for (const matchIndex of tournament.matches.keys()) {
+    const match = page.getByRole("group", { name: "Court 1" }).getByRole("button").nth(matchIndex);
+    await match.click();
+    await pressKeys(page, "6 3 6 4");
+    await getButton(page, "Save result").click();
+    await expect(match).toContainText("Finished");
+  }
+
+  const [firstEntrantId] = tournament.matches[0].sideA;
+  const { name } = setup.players.find(({ id }) => id === firstEntrantId);
+  await expect(page.getByRole("region", { name: "Champion" })).toContainText(name);
+});
+
+test("the bracket runs from right to left in Hebrew", async ({ api, openApp }) => {
+  const setup = await api.createClub({ playerNames: FOUR_NAMES });
+  const tournament = await createDrawnTournament(api, setup);
+  const viewer = await api.addMember(setup, await api.createUser("יעל כהן", { language: "he" }));
+
+  const page = await openApp(viewer, getTournamentPath(tournament));
+
+  const semifinals = await page.getByRole("group", { name: "חצי גמר" }).boundingBox();
+  const final = await page.getByRole("group", { name: "גמר", exact: true }).boundingBox();
+  expect(final.x).toBeLessThan(semifinals.x);
 });
 
 test("a move onto a booked court is refused beside the court", async ({ api, openApp }) => {

@@ -35,6 +35,9 @@ defineScreenshots("tournaments", async (tools) => {
   const knockoutPath = await findDemoPath(tools, "knockout");
   const playerPage = await openApp(player, knockoutPath);
   await captureTabs(tools, playerPage, "tournament", ["bracket", "pairs"]);
+  await playerPage.goto(`/${club.id}`);
+  await playerPage.getByRole("button", { name: t("tournaments.seeAll") }).scrollIntoViewIfNeeded();
+  await capture(playerPage, "games-tournaments");
 
   const page = await openApp(manager, `/${club.id}/tournaments`);
   await capture(page, "tournaments");

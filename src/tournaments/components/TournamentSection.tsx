@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { getPageItems } from "@/api/hooks";
-import { Button, SectionLabel } from "@/components/ui";
+import { Button, ListCard, ListRow, SectionLabel } from "@/components/ui";
 import { useClub } from "@/session";
 import { useTournamentPages } from "../hooks";
 import { CARD_GAP, SCREEN_PADDING } from "./layout";
@@ -19,6 +19,14 @@ export function TournamentSection(): ReactNode {
   const tournaments = getPageItems(useTournamentPages("current").data);
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
   const cardWidth = tournaments.length > 1 ? contentWidth - NEXT_CARD_WIDTH : contentWidth;
+  const openList = (): void => router.push(`/${club.id}/tournaments`);
+  if (tournaments.length === 0) {
+    return (
+      <ListCard>
+        <ListRow icon="trophy-outline" title={t("tournaments.title")} onPress={openList} />
+      </ListCard>
+    );
+  }
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -29,7 +37,7 @@ export function TournamentSection(): ReactNode {
           variant="ghost"
           size="small"
           className="-me-4"
-          onPress={() => router.push(`/${club.id}/tournaments`)}
+          onPress={openList}
         />
       </View>
       <ScrollView
