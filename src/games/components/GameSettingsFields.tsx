@@ -27,8 +27,8 @@ function LevelFields(): ReactNode {
   }
 
   return (
-    <View className="flex-row items-end gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-end gap-x-2 gap-y-3">
+      <View className="grow basis-[150px]">
         <Stepper
           {...LEVEL_RANGE}
           label={t("games.form.levelMin")}
@@ -36,7 +36,7 @@ function LevelFields(): ReactNode {
           onChange={(level) => setRange(level, Math.max(level, levelMax.value))}
         />
       </View>
-      <View className="flex-1">
+      <View className="grow basis-[150px]">
         <Stepper
           {...LEVEL_RANGE}
           label={t("games.form.levelMax")}
