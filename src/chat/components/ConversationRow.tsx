@@ -47,7 +47,7 @@ function LastMessageLine(props: { message: LastMessage; isGroup: boolean }): Rea
         <SendStateIcon state={sendState} color={STATE_COLORS[sendState]} />
       )}
       {!sendState && props.isGroup && (
-        <Text variant="small" numberOfLines={1} className="max-w-[45%]">
+        <Text variant="small" numberOfLines={1} className="max-w-[45%] shrink-0">
           {t("chat.senderPrefix", { name: getFirstName(sender.name) })}
         </Text>
       )}

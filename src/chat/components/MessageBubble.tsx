@@ -51,6 +51,7 @@ function BubbleFooter({ message, isOnPrimary }: PartProps): ReactNode {
   const progress = useUploadProgress(message.id);
   const { sendState, isDeleted } = message;
   const color = isOnPrimary ? "onPrimary" : "muted";
+  const readColor = isOnPrimary ? "headerAccent" : "link";
   const time = formatTime(message.createdAt);
   const progressLabel =
     message.type === "voice" &&
@@ -74,7 +75,9 @@ function BubbleFooter({ message, isOnPrimary }: PartProps): ReactNode {
           {label}
         </Touchable>
       )}
-      {sendState && !isDeleted && <SendStateIcon state={sendState} color={color} />}
+      {sendState && !isDeleted && (
+        <SendStateIcon state={sendState} color={sendState === "read" ? readColor : color} />
+      )}
     </View>
   );
 }

@@ -11,9 +11,9 @@ export function Quote({ message }: { message: MessagePreview }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   return (
-    <View className="flex-row overflow-hidden rounded-button bg-tint">
-      <View className="w-1 bg-link" />
-      <View className="shrink px-2.5 py-1.5">
+    <View className="flex-row gap-2 rounded-button bg-tint px-2.5 py-2">
+      <View className="w-[3px] rounded-full bg-link" />
+      <View className="shrink">
         <Text variant="caption" weight="semibold" color="link" numberOfLines={1}>
           {message.sender.userId === user.id ? t("common.you") : message.sender.name}
         </Text>

@@ -1,5 +1,6 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { usePreventRemove } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "@/lib/dialogs";
