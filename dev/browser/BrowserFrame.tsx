@@ -11,6 +11,7 @@ const STYLES = `
   body { background: #dfe3ea; }
   * { scrollbar-width: none; }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
   html[dir="rtl"] .text-left { text-align: right; }
   html[dir="rtl"] .text-right { text-align: left; }
   html[dir="rtl"] div[dir="auto"] { direction: rtl; }

@@ -29,11 +29,12 @@ export async function startHttpServer(
 
 /** Runs the HTTP server and the job worker until SIGINT or SIGTERM. */
 export async function runServerProcess(context: Context, app: RequestListener): Promise<void> {
+  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   const worker = await startWorker(context);
   const server = await startHttpServer(context, app);
   context.logger.info(`Listening on port ${server.port}`);
 
-  await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  await stopSignal;
   context.logger.info("Shutting down");
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([server.stop(), worker.stop()]);
