@@ -1,8 +1,9 @@
+import { PgTransaction } from "drizzle-orm/pg-core";
 import type pg from "pg";
 import type { Logger } from "pino";
 import type { Adapters } from "./adapters/types.ts";
 import type { Config } from "./config.ts";
-import { connectDatabase, type Database } from "./db/database.ts";
+import { connectDatabase, runPoolTransaction, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
 
 /** The first parameter of every service function. */
@@ -19,10 +20,16 @@ export function createContext(config: Config, adapters: Adapters): Context {
   return { ...adapters, ...connectDatabase(config.DATABASE_URL, logger), config, logger };
 }
 
-/** Callers shadow `context` with the callback's parameter, so no query bypasses the transaction. */
+/**
+ * Callers shadow `context` with the callback's parameter, so no query bypasses the transaction.
+ * A nested call is a savepoint.
+ */
 export function runInTransaction<T>(
   context: Context,
   callback: (context: Context) => Promise<T>,
 ): Promise<T> {
-  return context.database.transaction((database) => callback({ ...context, database }));
+  if (context.database instanceof PgTransaction) {
+    return context.database.transaction((database) => callback({ ...context, database }));
+  }
+  return runPoolTransaction(context.pool, (database) => callback({ ...context, database }));
 }

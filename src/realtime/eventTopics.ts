@@ -4,7 +4,7 @@ import type { Topic } from "@/api/queryClient";
 export const TOPICS_BY_EVENT: Record<string, Topic[]> = {
   "account.updated": ["account"],
   "club.updated": ["account", "club", "members", "ranking", "conversations"],
-  "game.updated": ["games", "schedules", "tournaments", "predictions", "club"],
+  "game.updated": ["games", "schedules", "tournaments", "predictions", "club", "conversations"],
   "result.updated": ["games", "ranking", "players", "tournaments", "predictions", "awards"],
   "tournament.updated": ["tournaments", "games"],
   "prediction.updated": ["predictions", "games"],

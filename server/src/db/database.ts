@@ -23,7 +23,28 @@ export function connectDatabase(
   const logConnectionError = (err: Error): void => logger.warn({ err }, "Database connection lost");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
-  return { pool, database: drizzle({ client: pool, casing: "snake_case" }) };
+  return { pool, database: createDatabase(pool) };
+}
+
+function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle({ client, casing: "snake_case" });
+}
+
+const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+
+/** Checks the client out itself, because Drizzle never releases one whose `begin` failed. */
+export async function runPoolTransaction<T>(
+  pool: pg.Pool,
+  callback: (transaction: Database) => Promise<T>,
+): Promise<T> {
+  const client = await pool.connect();
+  try {
+    const database = databasesByClient.get(client) ?? createDatabase(client);
+    databasesByClient.set(client, database);
+    return await database.transaction(callback);
+  } finally {
+    client.release();
+  }
 }
 
 /** Builds a query once per `Database`. Prepared reads run at about twice the unprepared rate. */
