@@ -49,7 +49,7 @@ async function seedSettledGame(context: Context, demo: DemoClub, gameIndex: numb
     signups: players.map(({ userId }, index) => ({ userId, side: index < 2 ? "A" : "B" })),
   });
   const otherPredictors = demo.members.slice(2 + gameIndex, PREDICTOR_COUNT + gameIndex);
-  const predictors = [demo.player, demo.manager, ...otherPredictors];
+  const predictors = [...otherPredictors, demo.manager, demo.player];
   await placeStakes(morningContext, game.id, predictors, gameIndex);
   const set = gameIndex % 4 === 1 ? { a: 4, b: 6 } : { a: 6, b: 3 };
   const eveningContext = createContextAt(context, getLocalTime(context, dayOffset, "17:00"));

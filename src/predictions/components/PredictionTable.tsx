@@ -18,14 +18,14 @@ import {
 } from "@/components/ui";
 import { useAccount, useClub } from "@/session";
 import { MEDAL_COLORS, ON_MEDAL_COLOR } from "@/theme/collectibleColors";
-import { Coin, CoinAmount, Winnings } from "./Coins";
 import { useCoinFormats } from "../format";
+import { Coin, CoinAmount, Winnings } from "./Coins";
 
 type Predictor = Schemas["Predictor"];
 
-function Rank({ predictor: { rank, wonCount } }: { predictor: Predictor }): ReactNode {
+function Rank({ predictor: { rank, isAboveStart } }: { predictor: Predictor }): ReactNode {
   // Members who never predicted tie on their starting coins, which earns no medal.
-  const medalColor = wonCount > 0 ? MEDAL_COLORS[rank - 1] : undefined;
+  const medalColor = isAboveStart ? MEDAL_COLORS[rank - 1] : undefined;
   return (
     <View
       className="h-7 min-w-7 items-center justify-center rounded-full"

@@ -10,6 +10,7 @@ import { memberships } from "../members/tables.ts";
 import { getMonthPage } from "../monthly-work/monthPages.ts";
 import { getClubMonth, getMonthStart, shiftMonth } from "../monthly-work/months.ts";
 import { selectCoins } from "./coins.ts";
+import { STARTING_COINS } from "./rules.ts";
 import type { PredictionTable, Predictor, TableQuery } from "./schemas.ts";
 
 type MonthRecord = Pick<Predictor, "winnings" | "wonCount" | "lostCount">;
@@ -91,6 +92,7 @@ export async function getPredictionTable(
     ...row.record,
     rank: row.rank,
     coins: row.coins,
+    isAboveStart: row.coins > STARTING_COINS,
   });
   const viewerRow = rows.find(({ userId }) => userId === viewer.userId);
   const page = createPage(

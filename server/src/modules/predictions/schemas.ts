@@ -39,6 +39,7 @@ const predictorSchema = z
     ...playerSchema.shape,
     rank: z.number().describe("Members with equal coins share a rank"),
     coins: z.number(),
+    isAboveStart: z.boolean().describe("Whether `coins` exceeds the starting coins"),
     winnings: z.number().describe("Payouts minus stakes on the month's settled games"),
     wonCount: z.number(),
     lostCount: z.number(),
