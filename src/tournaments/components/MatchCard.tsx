@@ -91,7 +91,7 @@ export function MatchCard({ tournament, match, caption, isDisabled, onPress }: P
         "overflow-hidden rounded-button border bg-card",
         match.hasPlayerConflict ? "border-warning" : "border-border",
       )}
-      style={[CARD_SHADOW, { height }]}
+      style={{ ...CARD_SHADOW, height }}
     >
       <View className="flex-row items-center gap-2 border-b border-border bg-background px-3 py-1.5">
         <Text variant="tiny" weight="medium" color="muted" numberOfLines={1} className="flex-1">
