@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { getPageItems } from "@/api/hooks";
 import type { Schemas } from "@/api/types";
-import { ChipGroup, EmptyState, PagedList, Skeleton, Touchable, useSheet } from "@/components/ui";
+import {
+  EmptyState,
+  PagedList,
+  SegmentedControl,
+  Skeleton,
+  Touchable,
+  useSheet,
+} from "@/components/ui";
 import { useAccount } from "@/session";
 import { RARITIES, useCollection } from "../hooks";
 import { CardDetailSheet } from "./CardDetailSheet";
@@ -87,7 +94,7 @@ export function CollectionGrid({ ownerId, emptyMessage, header, footer }: Props)
           <>
             {header}
             {(!!rarity || !!collection?.cardCount) && (
-              <ChipGroup
+              <SegmentedControl
                 options={[{ value: undefined, label: t("common.all") }, ...rarityOptions]}
                 value={rarity}
                 onChange={setRarity}

@@ -17,7 +17,7 @@ export type PredictedGame = Pick<Schemas["GameDetail"], "id" | "signups" | "odds
 
 export const SIDES: Side[] = ["A", "B"];
 
-const SUGGESTED_STAKES = [20, 50, 100, 250, 500];
+const SUGGESTED_STAKES = [50, 100, 250, 500];
 const DEFAULT_STAKE = 50;
 
 type SideOptionProps = { game: PredictedGame; side: Side; isSelected: boolean; onPress(): void };
