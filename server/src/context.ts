@@ -28,8 +28,8 @@ export function runInTransaction<T>(
   context: Context,
   callback: (context: Context) => Promise<T>,
 ): Promise<T> {
-  if (context.database instanceof PgTransaction) {
-    return context.database.transaction((database) => callback({ ...context, database }));
-  }
-  return runPoolTransaction(context.pool, (database) => callback({ ...context, database }));
+  const runCallback = (database: Database): Promise<T> => callback({ ...context, database });
+  return context.database instanceof PgTransaction
+    ? context.database.transaction(runCallback)
+    : runPoolTransaction(context.pool, runCallback);
 }
