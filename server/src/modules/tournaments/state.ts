@@ -7,6 +7,7 @@ import type { PlayerRow } from "../accounts/players.ts";
 import type { Court } from "../clubs/schemas.ts";
 import type { Score } from "../games/schemas.ts";
 import { games, type GameRow } from "../games/tables.ts";
+import { gameViewColumns } from "../games/views.ts";
 import { getItem } from "./rules/arrays.ts";
 import { hasScore, listEntrantIndexes } from "./rules/matches.ts";
 import { tournamentMatches, tournaments, type MatchRow, type TournamentRow } from "./tables.ts";
@@ -59,9 +60,7 @@ const selectMatches = definePreparedQuery((database) =>
     .select({
       ...getTableColumns(tournamentMatches),
       game: games,
-      result: sql<Score | null>`(
-        select json_build_object('outcome', outcome, 'sets', sets, 'winnerSide', winner_side)
-        from results where results.game_id = games.id)`,
+      result: gameViewColumns.result,
       signupCount: sql<number>`(select count(*)::int from signups where signups.game_id = games.id)`,
     })
     .from(tournamentMatches)
