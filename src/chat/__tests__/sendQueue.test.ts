@@ -1,4 +1,5 @@
 import { ApiError, createNetworkError } from "@/api/errors";
+import "@/i18n/language";
 import { createStore } from "@/lib/store";
 import { createSendQueue } from "../queue/sendQueue";
 

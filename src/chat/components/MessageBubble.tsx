@@ -3,7 +3,7 @@ import * as Linking from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Text, Touchable } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { joinWithDots } from "@/lib/text";
 import { showErrorToast } from "@/lib/toast";
 import { formatTime } from "@/lib/wallClock";
@@ -11,6 +11,7 @@ import { ProposalCard } from "@/proposals";
 import { useUploadProgress } from "../queue/ChatQueueProvider";
 import { splitLinks } from "../room/links";
 import { useRoomControls } from "../room/RoomContext";
+import { getWritingDirection } from "../room/writingDirection";
 import type { DisplayedMessage } from "../types";
 import { MediaContent } from "./MediaContent";
 import { MessageSummary } from "./MessageSummary";
@@ -24,7 +25,11 @@ type PartProps = { message: DisplayedMessage; isOnPrimary: boolean };
 
 function LinkedText({ message, isOnPrimary }: PartProps): ReactNode {
   return (
-    <Text color={isOnPrimary ? "onPrimary" : "foreground"} className="shrink">
+    <Text
+      color={isOnPrimary ? "onPrimary" : "foreground"}
+      className="max-w-full"
+      style={{ writingDirection: getWritingDirection(message.body) }}
+    >
       {splitLinks(message.body).map(({ text, url }, index) =>
         url ? (
           <Text
@@ -71,7 +76,9 @@ function BubbleFooter({ message, isOnPrimary }: PartProps): ReactNode {
           aria-label={t("chat.messageOptions", { time })}
           hitSlop={FOOTER_HIT_SLOP}
           onPress={() => showActions(message)}
+          className="flex-row items-center gap-2"
         >
+          {message.proposal && <Icon name="ellipsis-horizontal" size={16} color={color} />}
           {label}
         </Touchable>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text, type IconName } from "@/components/ui";
 import type { ColorName } from "@/theme/createTheme";
+import { getWritingDirection } from "../room/writingDirection";
 import type { MessagePreview } from "../types";
 
 const ICON_NAMES: Record<MessagePreview["type"] | "deleted", IconName | null> = {
@@ -23,12 +24,19 @@ type Props = {
 export function MessageSummary({ message, color = "muted" }: Props): ReactNode {
   const { t } = useTranslation();
   const kind = message.isDeleted ? "deleted" : message.type;
+  const text = message.body.replace(/\s+/g, " ") || t(`chat.kinds.${kind}`);
   const iconName = ICON_NAMES[kind];
   return (
     <View className="shrink flex-row items-center gap-1">
       {iconName && <Icon name={iconName} size={14} color={color} />}
-      <Text variant="small" color={color} numberOfLines={1} className="shrink">
-        {message.body.replace(/\s+/g, " ") || t(`chat.kinds.${kind}`)}
+      <Text
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        className="shrink"
+        style={{ writingDirection: getWritingDirection(text) }}
+      >
+        {text}
       </Text>
     </View>
   );
