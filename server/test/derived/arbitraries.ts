@@ -77,7 +77,10 @@ export function createArbitrary(schema, club, fieldName = "") {
     case "default":
       return createChild(def.innerType);
     case "pipe":
-      return createChild(def.in);
+      // A string has to pass both ends of the pipe.
+      return def.in.def.type === "string"
+        ? createStringArbitrary(schema, club, fieldName)
+        : createChild(def.in);
     case "enum":
       return fc.constantFrom(...schema.options);
     case "literal":

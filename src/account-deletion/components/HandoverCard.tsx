@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { SearchableOptions } from "@/clubs";
 import { Avatar, Card, ClubLogo, SelectField, Sheet, Text, useSheet } from "@/components/ui";
+import { isolateName } from "@/lib/isolateName";
 import { formatLevel } from "@/lib/text";
 
 type Props = {
@@ -29,7 +30,7 @@ export function HandoverCard({ handover, successorId, error, onChange }: Props):
       <View className="flex-row items-center gap-3">
         <ClubLogo club={club} />
         <View className="flex-1">
-          <Text weight="semibold">{club.name}</Text>
+          <Text weight="semibold">{isolateName(club.name)}</Text>
           <Text variant="caption" color="muted">
             {hasCandidates ? t("accountDeletion.onlyManager") : t("members.leave.closesClub")}
           </Text>

@@ -5,6 +5,7 @@ import type { Schemas } from "@/api/types";
 import { HOME_TABS, type HomeTabName } from "@/components/homeTabs";
 import { Lineup } from "@/components/Lineup";
 import { Badge, Card, ClubLogo, HeaderBackground, Icon, TabBar, Text } from "@/components/ui";
+import { isolateName } from "@/lib/isolateName";
 import { useAccount } from "@/session";
 import type { ColorScheme } from "@/theme/createTheme";
 import { ThemeProvider } from "@/theme/ThemeProvider";
@@ -79,7 +80,7 @@ export function BrandPreview({ club, colorScheme, isCompact }: Props): ReactNode
               numberOfLines={1}
               className="flex-1"
             >
-              {name}
+              {isolateName(name)}
             </Text>
             <View className="h-9 w-9 items-center justify-center rounded-full bg-headerOverlay">
               <Icon name="notifications-outline" size={18} color="onHeader" />

@@ -14,6 +14,7 @@ import {
   useSheet,
   type SheetProps,
 } from "@/components/ui";
+import { isolateName } from "@/lib/isolateName";
 import { joinWithDots } from "@/lib/text";
 import { useAccount, useClub } from "@/session";
 import { formatClubSize } from "../formatClubSize";
@@ -41,7 +42,7 @@ function ClubListSheet(sheet: SheetProps): ReactNode {
         {clubs.map((club) => (
           <ListRow
             key={club.id}
-            title={club.name}
+            title={isolateName(club.name)}
             subtitle={joinWithDots(
               t(`common.sports.${club.sport}`),
               t("clubs.memberCount", { count: club.memberCount }),
@@ -55,7 +56,7 @@ function ClubListSheet(sheet: SheetProps): ReactNode {
         {joinRequests.map(({ club, status }) => (
           <ListRow
             key={club.id}
-            title={club.name}
+            title={isolateName(club.name)}
             subtitle={t(`join.${status}.title`)}
             start={<ClubLogo club={club} />}
             onPress={() => openScreen(`/${club.id}`)}
@@ -94,7 +95,7 @@ export function ClubSwitcher(): ReactNode {
               numberOfLines={1}
               className="shrink"
             >
-              {club.name}
+              {isolateName(club.name)}
             </Text>
             <Icon name="chevron-down" size={16} color="onHeader" />
           </View>

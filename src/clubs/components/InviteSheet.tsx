@@ -15,6 +15,7 @@ import {
   type SheetProps,
 } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
+import { isolateName } from "@/lib/isolateName";
 import { copyText, shareToWhatsApp } from "@/lib/sharing";
 import { showSuccessToast } from "@/lib/toast";
 import { useServices } from "@/services/context";
@@ -32,7 +33,7 @@ function InviteCard(): ReactNode {
       <View className="flex-row items-center gap-2.5">
         <ClubLogo club={club} size={32} />
         <Text variant="heading" color="onHeader" numberOfLines={2} className="shrink">
-          {club.name}
+          {isolateName(club.name)}
         </Text>
       </View>
       {/* Scanners need dark modules on a light margin, whatever the theme. */}
@@ -99,7 +100,7 @@ export function InviteSheet(sheet: SheetProps): ReactNode {
   const { t } = useTranslation();
   const club = useClub();
   const { shareText } = useServices();
-  const message = `${t("clubs.invite.message", { clubName: club.name })}\n${club.inviteUrl}`;
+  const message = `${t("clubs.invite.message", { clubName: isolateName(club.name) })}\n${club.inviteUrl}`;
   return (
     <Sheet {...sheet} title={t("clubs.invite.title")}>
       <InviteCard />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Header, Screen, ScrollBody } from "@/components/ui";
+import { isolateName } from "@/lib/isolateName";
 import { useClub } from "@/session";
 
 /** A player can reach a manager's screen by a link, or be demoted while it is open. */
@@ -11,7 +12,7 @@ export function ManagerGuard({ children }: { children: ReactNode }): ReactNode {
     return children;
   }
   return (
-    <Screen header={<Header title={club.name} />}>
+    <Screen header={<Header title={isolateName(club.name)} />}>
       <ScrollBody>
         <EmptyState
           icon="lock-closed-outline"

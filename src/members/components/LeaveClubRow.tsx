@@ -6,6 +6,7 @@ import { useApiMutation, useIsOnline } from "@/api/hooks";
 import { invalidateTopics } from "@/api/queryClient";
 import { ListRow } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
+import { isolateName } from "@/lib/isolateName";
 import { showSuccessToast } from "@/lib/toast";
 import { useAccount, useClub } from "@/session";
 
@@ -21,14 +22,14 @@ export function LeaveClubRow(): ReactNode {
     // Navigates before the account reloads, which would show this club's Join screen.
     onSuccess() {
       router.replace(nextClub ? `/${nextClub.id}` : "/start");
-      showSuccessToast(t("members.leave.done", { clubName: club.name }));
+      showSuccessToast(t("members.leave.done", { clubName: isolateName(club.name) }));
       return invalidateTopics(["account"]);
     },
   });
 
   async function confirmDeparture(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t("members.leave.question", { clubName: club.name }),
+      title: t("members.leave.question", { clubName: isolateName(club.name) }),
       message:
         club.memberCount === 1 ? t("members.leave.closesClub") : t("members.leave.explanation"),
       confirmLabel: t("members.leave.action"),

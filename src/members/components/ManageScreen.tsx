@@ -21,6 +21,7 @@ import {
   type BadgeTone,
   type IconName,
 } from "@/components/ui";
+import { isolateName } from "@/lib/isolateName";
 import { useClub } from "@/session";
 import { CARD_SHADOW } from "@/theme/constants";
 import { useOverviewQuery } from "../hooks";
@@ -84,7 +85,7 @@ function ManageHeader(): ReactNode {
         <ClubLogo club={club} size={52} />
         <View className="flex-1">
           <Text variant="title" color="onHeader" numberOfLines={2}>
-            {club.name}
+            {isolateName(club.name)}
           </Text>
           <Text variant="small" color="onHeaderMuted">
             {formatClubSize(t, club)}

@@ -72,7 +72,7 @@ export function SetupChecklist(): ReactNode {
           <ListRow
             key={title}
             title={title}
-            value={isDone ? t("common.done") : undefined}
+            value={isDone ? t("members.setup.completed") : undefined}
             start={
               <Icon name={isDone ? "checkmark-circle" : "ellipse-outline"} size={24} color="link" />
             }
