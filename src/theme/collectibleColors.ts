@@ -11,7 +11,7 @@ export type Palette = {
 
 export const RARITY_PALETTES = {
   common: { gradient: ["#525F78", "#1F2637"], highlight: "#CBD3E1", onHighlight: "#171D2B" },
-  rare: { gradient: ["#0A78A3", "#082B45"], highlight: "#8BE4FF", onHighlight: "#06283D" },
+  rare: { gradient: ["#0A719B", "#082B45"], highlight: "#8BE4FF", onHighlight: "#06283D" },
   epic: { gradient: ["#7B2FE0", "#260A55"], highlight: "#FFD45C", onHighlight: "#2E1A00" },
 } satisfies Record<string, Palette>;
 
