@@ -86,6 +86,6 @@ test("a profile photo is resized, uploaded and shown", async ({ api, openApp }) 
   await expect(page.getByRole("button", { name: "Change photo" })).toBeVisible();
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByRole("tab", { name: "Me" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Me", exact: true })).toBeVisible();
   await expect(page.locator('img[src*="/thumbnail"]').first()).toBeVisible();
 });

@@ -29,7 +29,8 @@ export function runInTransaction<T>(
   callback: (context: Context) => Promise<T>,
 ): Promise<T> {
   const runCallback = (database: Database): Promise<T> => callback({ ...context, database });
-  return context.database instanceof PgTransaction
+  const isNested = context.database instanceof PgTransaction;
+  return isNested
     ? context.database.transaction(runCallback)
     : runPoolTransaction(context.pool, runCallback);
 }

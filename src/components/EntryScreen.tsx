@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { useIsRightToLeft } from "@/i18n/language";
 import { useTheme } from "@/theme/ThemeProvider";
+import { KEYBOARD_CLEARANCE } from "@/theme/constants";
 import { HeaderFrame, NetcordMark, Screen, Text } from "./ui";
 
 const SLANT_HEIGHT = 52;
-/** Keeps the button under a focused field above the keyboard too. */
-const KEYBOARD_CLEARANCE = 110;
 const APP_NAME = "Netcord";
 
 function SlantedEdge(): ReactNode {

@@ -4,6 +4,9 @@ import { getFirstName, isolateLeftToRight, joinWithDots } from "./text";
 
 type Side = Schemas["Side"];
 
+export const SIDES: Side[] = ["A", "B"];
+export const FORMATS: Schemas["Format"][] = ["singles", "doubles"];
+
 /** Returns "6-4 3-6 [10-8]", with the games of `firstSide` first, and names an unfinished outcome. */
 export function formatScore(
   t: TFunction,

@@ -39,3 +39,8 @@ export function formatLevel(level: number): string {
 export function formatSignedNumber(value: number): string {
   return isolateLeftToRight(`${value < 0 ? "−" : "+"}${Math.abs(value)}`);
 }
+
+/** Keeps a name that mixes scripts in its own order inside Hebrew or Arabic. */
+export function isolateName(name: string): string {
+  return i18next.dir() === "rtl" ? `\u2068${name}\u2069` : name;
+}

@@ -3,8 +3,8 @@ import { isolateLeftToRight } from "./text";
 // The server sends times with the club's offset, so their first 16 characters are the club's
 // wall-clock time. These functions read that part as UTC, which the device's time zone cannot shift.
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MINUTES_PER_DAY = 24 * 60;
 
 /** Accepts `2027-01`, `2027-01-12`, `2027-01-12T19:00` or a server time. */
 export function parseWallClock(time: string): Date {

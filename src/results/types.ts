@@ -8,8 +8,6 @@ export type SetScore = Score["sets"][number];
 export type Outcome = Score["outcome"];
 export type ResultDetail = Schemas["ResultDetail"];
 
-export const SIDES: Side[] = ["A", "B"];
-
 export function getOppositeSide(side: Side): Side {
   return side === "A" ? "B" : "A";
 }

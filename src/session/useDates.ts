@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { createQueryKey, queryClient } from "@/api/queryClient";
 import { useLocale } from "@/i18n/language";
 import {
+  MINUTES_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
   addCalendarDays,
   addWallClockMinutes,
   formatTime,
@@ -11,9 +13,6 @@ import {
   getMinutesBetween,
 } from "@/lib/wallClock";
 import { useClub } from "./club";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
 
 export type Dates = {
   /** The club's wall-clock time, as `2027-01-12T19:00`. */

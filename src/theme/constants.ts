@@ -16,3 +16,8 @@ export function getAvatarColors(name: string): { background: string; text: strin
 
 export const CARD_SHADOW = { boxShadow: "0 4px 14px rgba(14, 21, 38, 0.05)" };
 export const FLOATING_SHADOW = { boxShadow: "0 8px 24px rgba(14, 21, 38, 0.28)" };
+
+export const SCREEN_PADDING = 20;
+
+/** Keeps a focused field, and the button or footer under it, above the keyboard. */
+export const KEYBOARD_CLEARANCE = 110;

@@ -10,8 +10,6 @@ export type Side = Schemas["Side"];
 /** The props of a view that shows a tournament's matches. */
 export type MatchViewProps = { tournament: Tournament; onPressMatch(match: Match): void };
 
-export const SIDES: Side[] = ["A", "B"];
-
 /** In an Americano or a Mexicano, players enter alone and change partners each round. */
 export function isRotationType(type: TournamentType): boolean {
   return type === "americano" || type === "mexicano";

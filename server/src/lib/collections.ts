@@ -16,3 +16,7 @@ export function groupByKey<T, Key>(items: T[], getKey: (item: T) => Key): Map<Ke
   }
   return groups;
 }
+
+export function calculateSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

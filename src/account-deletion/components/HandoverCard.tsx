@@ -4,8 +4,7 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { SearchableOptions } from "@/clubs";
 import { Avatar, Card, ClubLogo, SelectField, Sheet, Text, useSheet } from "@/components/ui";
-import { isolateName } from "@/lib/isolateName";
-import { formatLevel } from "@/lib/text";
+import { isolateName, formatLevel } from "@/lib/text";
 
 type Props = {
   handover: Schemas["ClubHandover"];

@@ -12,13 +12,13 @@ import {
   useSheet,
 } from "@/components/ui";
 import { useAccount } from "@/session";
+import { SCREEN_PADDING } from "@/theme/constants";
 import { RARITIES, useCollection } from "../hooks";
 import { CardDetailSheet } from "./CardDetailSheet";
 import { CARD_HEIGHT_RATIO, getCardLabel, getCardRadius, PlayerCard } from "./PlayerCard";
 
 type Card = Schemas["Card"];
 
-const SCREEN_PADDING = 20;
 const CARD_GAP = 12;
 const TARGET_CARD_WIDTH = 180;
 

@@ -5,7 +5,7 @@ import type { Schemas } from "@/api/types";
 import { HOME_TABS, type HomeTabName } from "@/components/homeTabs";
 import { Lineup } from "@/components/Lineup";
 import { Badge, Card, ClubLogo, HeaderBackground, Icon, TabBar, Text } from "@/components/ui";
-import { isolateName } from "@/lib/isolateName";
+import { isolateName } from "@/lib/text";
 import { useAccount } from "@/session";
 import type { ColorScheme } from "@/theme/createTheme";
 import { ThemeProvider } from "@/theme/ThemeProvider";

@@ -14,8 +14,7 @@ import {
   useSheet,
   type SheetProps,
 } from "@/components/ui";
-import { isolateName } from "@/lib/isolateName";
-import { joinWithDots } from "@/lib/text";
+import { isolateName, joinWithDots } from "@/lib/text";
 import { useAccount, useClub } from "@/session";
 import { formatClubSize } from "../formatClubSize";
 

@@ -15,8 +15,8 @@ import {
   type SheetProps,
 } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
-import { isolateName } from "@/lib/isolateName";
 import { copyText, shareToWhatsApp } from "@/lib/sharing";
+import { isolateName } from "@/lib/text";
 import { showSuccessToast } from "@/lib/toast";
 import { useServices } from "@/services/context";
 import { useClub } from "@/session";

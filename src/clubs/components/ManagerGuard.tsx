@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Header, Screen, ScrollBody } from "@/components/ui";
-import { isolateName } from "@/lib/isolateName";
+import { isolateName } from "@/lib/text";
 import { useClub } from "@/session";
 
 /** A player can reach a manager's screen by a link, or be demoted while it is open. */

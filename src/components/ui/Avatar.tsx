@@ -25,7 +25,7 @@ function Monogram({ name, imageUrl, size, borderRadius, colors }: MonogramProps)
     >
       {imageUrl ? (
         <Image
-          alt=""
+          accessibilityLabel=""
           // The signature in the query changes daily, and the image does not.
           source={{ uri: imageUrl, cacheKey: imageUrl.split("?")[0] }}
           recyclingKey={imageUrl}

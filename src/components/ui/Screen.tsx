@@ -4,9 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "@/api/hooks";
 import { useTheme } from "@/theme/ThemeProvider";
-
-/** Keeps a focused field above the keyboard and the footer that rides on it. */
-const KEYBOARD_CLEARANCE = 110;
+import { KEYBOARD_CLEARANCE } from "@/theme/constants";
 
 /** Pins a screen's primary action above the safe area and the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {

@@ -8,10 +8,10 @@ import { playSelectionHaptic } from "@/lib/haptics";
 import { joinWithDots } from "@/lib/text";
 import { addCalendarDays } from "@/lib/wallClock";
 import { useDates } from "@/session";
+import { SCREEN_PADDING } from "@/theme/constants";
 
 const DAY_COUNT = 15;
 const VISIBLE_DAY_COUNT = 7;
-const SCREEN_PADDING = 20;
 const MIN_DAY_WIDTH = 44;
 
 type DayProps = {

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Field, FormValue, SegmentedControl, Stepper } from "@/components/ui";
 import { AmountField } from "@/ledger";
+import { FORMATS } from "@/lib/score";
 import { formatLevel } from "@/lib/text";
 import { MAX_LEVEL, MIN_LEVEL, type GameSettingsValues } from "../formValues";
 import { CourtField, type CourtBooking } from "./CourtField";
 
 // These fields read `GameSettingsValues` from a `FormProvider`.
 
-const FORMATS = ["singles", "doubles"] as const;
 const DURATION_RANGE = { min: 15, max: 360, step: 15 };
 const LEVEL_RANGE = { min: MIN_LEVEL, max: MAX_LEVEL, step: 0.5, formatValue: formatLevel };
 

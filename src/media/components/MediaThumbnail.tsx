@@ -41,7 +41,7 @@ function Picture({ media, isLarge }: { media: DisplayMedia; isLarge: boolean }):
   const hasOriginal = isLarge && type === "photo";
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={hasOriginal ? toImageSource(url) : smallSource}
       placeholder={hasOriginal ? smallSource : undefined}
       placeholderContentFit="cover"

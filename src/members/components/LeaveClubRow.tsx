@@ -6,7 +6,7 @@ import { useApiMutation, useIsOnline } from "@/api/hooks";
 import { invalidateTopics } from "@/api/queryClient";
 import { ListRow } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
-import { isolateName } from "@/lib/isolateName";
+import { isolateName } from "@/lib/text";
 import { showSuccessToast } from "@/lib/toast";
 import { useAccount, useClub } from "@/session";
 

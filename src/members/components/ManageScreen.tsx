@@ -21,7 +21,7 @@ import {
   type BadgeTone,
   type IconName,
 } from "@/components/ui";
-import { isolateName } from "@/lib/isolateName";
+import { isolateName } from "@/lib/text";
 import { useClub } from "@/session";
 import { CARD_SHADOW } from "@/theme/constants";
 import { useOverviewQuery } from "../hooks";

@@ -5,11 +5,9 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { joinWithDots } from "@/lib/text";
-import { addWallClockMinutes } from "@/lib/wallClock";
+import { MILLISECONDS_PER_MINUTE, addWallClockMinutes } from "@/lib/wallClock";
 import { useAccount, useClub, useDates } from "@/session";
 import { KIND_ICONS } from "../kinds";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Converts `time`, which may have another club's offset, to the wall clock of `clubTime`. */
 function convertToClubTime(time: string, clubTime: string): string {

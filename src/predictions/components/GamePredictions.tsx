@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Button, Card, Sheet, Text, useSheet } from "@/components/ui";
+import { SIDES } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import { useCoinFormats } from "../format";
 import { CoinAmount } from "./Coins";
-import { PredictionForm, SIDES, type PredictedGame } from "./PredictionForm";
+import { PredictionForm, type PredictedGame } from "./PredictionForm";
 import { PredictionOutcome } from "./PredictionOutcome";
 import { StatusBadge } from "./StatusBadge";
 

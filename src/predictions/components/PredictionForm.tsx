@@ -5,7 +5,7 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Button, ChipGroup, Icon, Text, TextField, Touchable } from "@/components/ui";
 import { playSelectionHaptic } from "@/lib/haptics";
-import { formatSideNames } from "@/lib/score";
+import { SIDES, formatSideNames } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import { useCoinFormats } from "../format";
 import { usePredictionForm } from "../usePredictionForm";
@@ -14,8 +14,6 @@ import { SideAvatars } from "./SideAvatars";
 
 type Side = Schemas["Side"];
 export type PredictedGame = Pick<Schemas["GameDetail"], "id" | "signups" | "odds">;
-
-export const SIDES: Side[] = ["A", "B"];
 
 const SUGGESTED_STAKES = [50, 100, 250, 500];
 const DEFAULT_STAKE = 50;

@@ -5,11 +5,11 @@ import type { Schemas } from "@/api/types";
 import { Lineup } from "@/components/Lineup";
 import { MemberPickerSheet } from "@/components/MemberPickerSheet";
 import { Card, Field, FormValue, SegmentedControl, useSheet } from "@/components/ui";
+import { FORMATS } from "@/lib/score";
 import { useAccount } from "@/session";
 import type { ProposalValues } from "../hooks";
 
 const FIELD_BY_SIDE = { A: "partner", B: "secondOpponent" } as const;
-const FORMATS = ["singles", "doubles"] as const;
 
 type Props = { form: UseFormReturn<ProposalValues>; opponent: Schemas["Player"] };
 

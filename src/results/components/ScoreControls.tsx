@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, IconButton, ListCard, ListRow, Section, SectionLabel } from "@/components/ui";
-import { formatSideNames } from "@/lib/score";
+import { SIDES, formatSideNames } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import { useClub } from "@/session";
 import {
@@ -17,7 +17,7 @@ import {
   type ScoreDraft,
 } from "../scoreDraft";
 import { formatSetName } from "../text";
-import { SIDES, type Game } from "../types";
+import { type Game } from "../types";
 import { GamesKeypad, PointsKeypad } from "./Keypad";
 
 const UNFINISHED_OUTCOMES = ["retired", "walkover"] as const;

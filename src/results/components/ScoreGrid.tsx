@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Avatar, Card, Icon, Text, Touchable } from "@/components/ui";
-import { formatSideNames } from "@/lib/score";
+import { SIDES, formatSideNames } from "@/lib/score";
 import { getFirstName, joinWithDots } from "@/lib/text";
 import { useClub } from "@/session";
 import type { Cell, DraftSet } from "../scoreDraft";
 import { formatSetName } from "../text";
-import { getOppositeSide, SIDES, type Game, type Side } from "../types";
+import { getOppositeSide, type Game, type Side } from "../types";
 
 const MAX_CELL_SIZE = 56;
 const MIN_CELL_SIZE = 38;

@@ -2,11 +2,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SectionLabel } from "@/components/ui";
+import { SCREEN_PADDING } from "@/theme/constants";
 import { formatKnockoutRound } from "../labels";
 import { findCurrentRoundIndex, listRounds } from "../matches";
 import type { Match, MatchViewProps } from "../types";
 import { ChipRow } from "./ChipRow";
-import { CARD_GAP, SCREEN_PADDING, useMatchCardHeight } from "./layout";
+import { CARD_GAP, useMatchCardHeight } from "./layout";
 import { MatchCard } from "./MatchCard";
 
 const CARD_WIDTH = 204;

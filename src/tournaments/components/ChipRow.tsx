@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Chip, type Option } from "@/components/ui";
-import { SCREEN_PADDING } from "./layout";
+import { SCREEN_PADDING } from "@/theme/constants";
 
 type Props<Value> = { options: Option<Value>[]; value: Value; onChange(value: Value): void };
 

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
-import { formatScore } from "@/lib/score";
+import { SIDES, formatScore } from "@/lib/score";
 import { isolateLeftToRight, joinWithDots } from "@/lib/text";
 import { formatTime, getDatePart } from "@/lib/wallClock";
 import { useAccount, useDates } from "@/session";
@@ -12,7 +12,7 @@ import { CARD_SHADOW } from "@/theme/constants";
 import type { ColorName } from "@/theme/createTheme";
 import { formatPairing, formatSide } from "../labels";
 import { getCourtName, getSideUserIds, isTimed, listSideScores } from "../matches";
-import { SIDES, type Match, type Side, type Tournament } from "../types";
+import { type Match, type Side, type Tournament } from "../types";
 import { useMatchCardHeight } from "./layout";
 
 type MatchProps = { tournament: Tournament; match: Match };

@@ -7,12 +7,13 @@ import { useApiMutation } from "@/api/hooks";
 import type { Schemas } from "@/api/types";
 import { Button, Chip, Field, Sheet, Text, Touchable } from "@/components/ui";
 import { playSelectionHaptic, playSuccessHaptic } from "@/lib/haptics";
+import { SIDES } from "@/lib/score";
+import { SCREEN_PADDING } from "@/theme/constants";
 import { formatSide } from "../labels";
 import { getSideUserIds, listPlayers } from "../matches";
-import { SIDES, type Match, type Side, type Tournament } from "../types";
+import { type Match, type Side, type Tournament } from "../types";
 import type { MatchSheetProps } from "../useMatchActions";
 import { AvatarStack } from "./AvatarStack";
-import { SCREEN_PADDING } from "./layout";
 
 const MIN_CELL_WIDTH = 54;
 

@@ -4,11 +4,12 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button, Text } from "@/components/ui";
 import { formatTime, getDatePart } from "@/lib/wallClock";
 import { useDates } from "@/session";
+import { SCREEN_PADDING } from "@/theme/constants";
 import { formatStage } from "../labels";
 import { isPending, isTimed, type TimedMatch } from "../matches";
 import type { Match, MatchViewProps } from "../types";
 import { ChipRow } from "./ChipRow";
-import { SCREEN_PADDING, useMatchCardHeight } from "./layout";
+import { useMatchCardHeight } from "./layout";
 import { MatchCard } from "./MatchCard";
 
 const TIME_COLUMN_WIDTH = 52;

@@ -5,8 +5,9 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { getPageItems } from "@/api/hooks";
 import { Button, ListCard, ListRow, SectionLabel } from "@/components/ui";
 import { useClub } from "@/session";
+import { SCREEN_PADDING } from "@/theme/constants";
 import { useTournamentPages } from "../hooks";
-import { CARD_GAP, SCREEN_PADDING } from "./layout";
+import { CARD_GAP } from "./layout";
 import { TournamentCard } from "./TournamentCard";
 
 /** How much of the next card shows, as a hint that the row scrolls. */

@@ -1,6 +1,5 @@
 import { useWindowDimensions } from "react-native";
 
-export const SCREEN_PADDING = 20;
 export const CARD_GAP = 12;
 
 const MATCH_CARD_HEIGHT = 96;

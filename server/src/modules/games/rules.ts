@@ -116,3 +116,7 @@ export function listAllowedActions(
   };
   return GAME_ACTIONS.filter((action) => isAllowed[action]);
 }
+
+export function getOppositeSide(side: Side): Side {
+  return side === "A" ? "B" : "A";
+}

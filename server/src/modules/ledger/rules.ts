@@ -1,5 +1,6 @@
 import { addDays, format, parseISO, startOfISOWeek } from "date-fns";
 import { formatClubDate, parseLocalTime } from "../../lib/clubTime.ts";
+import { calculateSum } from "../../lib/collections.ts";
 import type { GameRow } from "../games/tables.ts";
 import type { EntryKind } from "./tables.ts";
 
@@ -91,17 +92,13 @@ export function getLatestMondayReminderTime(now: Date, timeZone: string): Date {
   return thisWeekTime <= now ? thisWeekTime : getReminderTime(addDaysToDate(monday, -7));
 }
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function calculateTotals(members: BalanceState[], today: string): Totals {
   const debtors = members.filter(({ balance }) => balance < 0);
   return {
-    owedAmount: sumValues(debtors.map(({ balance }) => -balance)),
-    creditAmount: sumValues(members.map(({ balance }) => Math.max(balance, 0))),
-    chargedAmount: sumValues(members.map(({ chargedAmount }) => chargedAmount)),
-    paidAmount: sumValues(members.map(({ paidAmount }) => paidAmount)),
+    owedAmount: calculateSum(debtors.map(({ balance }) => -balance)),
+    creditAmount: calculateSum(members.map(({ balance }) => Math.max(balance, 0))),
+    chargedAmount: calculateSum(members.map(({ chargedAmount }) => chargedAmount)),
+    paidAmount: calculateSum(members.map(({ paidAmount }) => paidAmount)),
     debtorCount: debtors.length,
     remindableCount: debtors.filter((debtor) => !getSkipReason(debtor, today)).length,
   };

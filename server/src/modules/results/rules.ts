@@ -118,10 +118,6 @@ export function validateScore(sport: Sport, input: ScoreInput): Score {
   return { outcome, sets, winnerSide };
 }
 
-export function getOppositeSide(side: Side): Side {
-  return side === "A" ? "B" : "A";
-}
-
 /** Returns "6-4 3-6 [10-8]", with the winner's games first and a match tiebreak in brackets. */
 export function formatSets({ sets, winnerSide }: Score): string {
   return sets

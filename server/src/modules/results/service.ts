@@ -6,7 +6,13 @@ import { publishEvent } from "../../realtime/events.ts";
 import { recomputeAwards } from "../awards/service.ts";
 import { runWithClubLock } from "../clubs/lock.ts";
 import { getGame, getGameState } from "../games/queries.ts";
-import { isLineupComplete, isResultDue, isSignedUp, type GameState } from "../games/rules.ts";
+import {
+  getOppositeSide,
+  isLineupComplete,
+  isResultDue,
+  isSignedUp,
+  type GameState,
+} from "../games/rules.ts";
 import type { Game, Score } from "../games/schemas.ts";
 import { setGameState } from "../games/service.ts";
 import type { Side } from "../games/tables.ts";
@@ -15,7 +21,7 @@ import { applyRatingChanges, previewRatingDelta } from "../ratings/service.ts";
 import { advanceTournament } from "../tournaments/progress.ts";
 import { notifyPlayers, type RevisionKind } from "./notifications.ts";
 import { findScore } from "./queries.ts";
-import { countSetsWon, getOppositeSide, isSameScore, validateScore } from "./rules.ts";
+import { countSetsWon, isSameScore, validateScore } from "./rules.ts";
 import type { ResultPreview, ScoreInput } from "./schemas.ts";
 import { resultRevisions, results } from "./tables.ts";
 

@@ -9,7 +9,3 @@ export function getItem<T>(items: readonly T[], index: number): T {
   }
   return item;
 }
-
-export function calculateSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}

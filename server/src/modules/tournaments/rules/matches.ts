@@ -45,10 +45,6 @@ export function listEntrantIndexes({ sides }: { sides: Sides }): number[] {
   return [...(sides.A ?? []), ...(sides.B ?? [])];
 }
 
-export function getOpposingSide(side: Side): Side {
-  return side === "A" ? "B" : "A";
-}
-
 /** Returns null before the match has a score, and for equal points. */
 export function getWinnerSide(match: Match): Side | null {
   if (isBye(match)) {

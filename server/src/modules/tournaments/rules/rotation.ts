@@ -1,5 +1,5 @@
-import { splitIntoChunks } from "../../../lib/collections.ts";
-import { calculateSum, createIndexes, getItem } from "./arrays.ts";
+import { calculateSum, splitIntoChunks } from "../../../lib/collections.ts";
+import { createIndexes, getItem } from "./arrays.ts";
 import { createEntrantSource, type MatchPlan, type Source } from "./matches.ts";
 
 export const PLAYERS_PER_MATCH = 4;

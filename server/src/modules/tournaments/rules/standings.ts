@@ -1,15 +1,9 @@
-import { groupByKey } from "../../../lib/collections.ts";
+import { calculateSum, groupByKey } from "../../../lib/collections.ts";
+import { getOppositeSide } from "../../games/rules.ts";
 import { SIDES, type Side } from "../../games/tables.ts";
 import type { SetScore } from "../../results/tables.ts";
-import { calculateSum, createIndexes } from "./arrays.ts";
-import {
-  getOpposingSide,
-  getWinners,
-  getWinnerSide,
-  hasScore,
-  listEntrantIndexes,
-  type Match,
-} from "./matches.ts";
+import { createIndexes } from "./arrays.ts";
+import { getWinners, getWinnerSide, hasScore, listEntrantIndexes, type Match } from "./matches.ts";
 import { PLAYERS_PER_MATCH } from "./rotation.ts";
 
 type Tally = { entrantIndex: number; playedCount: number; winCount: number; lossCount: number };
@@ -36,7 +30,7 @@ function listAppearances(matches: Match[], entrantIndex: number): Appearance[] {
 function createTally(entrantIndex: number, appearances: Appearance[]): Tally {
   const isWin = ({ match, side }: Appearance): boolean => getWinnerSide(match) === side;
   const isLoss = ({ match, side }: Appearance): boolean =>
-    getWinnerSide(match) === getOpposingSide(side);
+    getWinnerSide(match) === getOppositeSide(side);
   return {
     entrantIndex,
     playedCount: appearances.length,
