@@ -2,6 +2,11 @@ import { CLUB, mockApi, renderScreen } from "@test/renderScreen";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { ClubSettingsScreen } from "..";
 
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@test/bottomSheetMock"),
+  BottomSheetModalProvider: ({ children }) => children,
+}));
+
 async function renderSettings(overrides = {}) {
   mockApi()
     .persist()
