@@ -131,7 +131,7 @@ export function defineClubScope(
       const message = `The user is not an active member of club ${club.clubId}`;
       throw new ApiError(403, "not_a_member", message, { clubId: club.clubId });
     }
-    return { ...viewer, ...club, role };
+    return { role, ...viewer, ...club };
   }
 
   return { parameterName, authenticateMember };

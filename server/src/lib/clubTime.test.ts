@@ -15,3 +15,10 @@ it.each([
 ])("writes the offset of %s", (timeZone, expectedTime) => {
   expect(formatClubTime(new Date("2027-01-12T12:00:00Z"), timeZone)).toBe(expectedTime);
 });
+
+it.each([
+  ["2026-10-25T00:59:00Z", "2026-10-25T01:59:00+01:00"],
+  ["2026-10-25T01:00:00Z", "2026-10-25T01:00:00+00:00"],
+])("writes %s, next to a change of the offset, as %s", (instant, expectedTime) => {
+  expect(formatClubTime(new Date(instant), "Europe/London")).toBe(expectedTime);
+});

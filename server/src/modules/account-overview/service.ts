@@ -1,14 +1,25 @@
 import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { definePreparedQuery } from "../../db/database.ts";
+import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Viewer } from "../../http/access.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
-import { getUser } from "../accounts/service.ts";
+import { toUser } from "../accounts/service.ts";
+import { users } from "../accounts/tables.ts";
 import { clubs } from "../clubs/tables.ts";
 import { clubViewColumns, toClub, toClubPreview } from "../clubs/views.ts";
 import { memberships } from "../members/tables.ts";
-import { findSubscription } from "../subscriptions/service.ts";
+import { subscriptionColumns, toSubscription } from "../subscriptions/service.ts";
+import { subscriptions } from "../subscriptions/tables.ts";
 import type { Account } from "./schemas.ts";
+
+const selectAccount = definePreparedQuery((database) =>
+  database
+    .select({ user: users, subscription: subscriptionColumns })
+    .from(users)
+    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .where(eq(users.id, sql.placeholder("userId")))
+    .prepare("select_account"),
+);
 
 const selectUserClubs = definePreparedQuery((database) =>
   database
@@ -22,14 +33,14 @@ const selectUserClubs = definePreparedQuery((database) =>
 
 /** Everything that the app needs to choose its first screen and theme. */
 export async function getAccount(context: Context, { userId, plan }: Viewer): Promise<Account> {
-  const [user, subscription, clubRows] = await Promise.all([
-    getUser(context, userId),
-    findSubscription(context, userId),
+  const [accountRows, clubRows] = await Promise.all([
+    selectAccount(context.database).execute({ userId, now: context.clock.getNow() }),
     plan ? selectUserClubs(context.database).execute({ userId }) : [],
   ]);
+  const { user, subscription } = getOnlyRow(accountRows);
   return {
-    user,
-    subscription,
+    user: toUser(context, user),
+    subscription: subscription && toSubscription(subscription),
     clubs: clubRows
       .filter(({ status }) => status === "active")
       .map((row) => ({

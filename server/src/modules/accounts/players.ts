@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Language } from "../../i18n/languages.ts";
 import { getTranslator } from "../../i18n/translate.ts";
@@ -19,6 +20,11 @@ export const playerColumns = {
   photoMediaId: users.photoMediaId,
   level: users.level,
 };
+
+/** The same `PlayerRow` as one JSON value, for subqueries. */
+export const playerJson = sql<PlayerRow>`json_build_object(
+  'userId', users.id, 'name', users.name, 'photoMediaId', users.photo_media_id,
+  'level', users.level)`;
 
 export function toPlayer(context: Context, viewer: { language: Language }, row: PlayerRow): Player {
   return {

@@ -2,21 +2,25 @@ import { bigint, date, index, integer, pgTable, text, uuid } from "drizzle-orm/p
 import { idColumn, levelColumn, timestampColumn } from "../../db/columns.ts";
 import { LANGUAGES } from "../../i18n/languages.ts";
 
-export const users = pgTable("users", {
-  id: idColumn(),
-  /** A lowercase email address or an E.164 phone number; null once the account is deleted. */
-  identifier: text().unique(),
-  /** Empty before profile setup and after account deletion. */
-  name: text().notNull().default(""),
-  /** `name` through `normalizeSearchText`, for search and ordering. */
-  searchName: text().notNull().default(""),
-  photoMediaId: uuid(),
-  birthDate: date(),
-  level: levelColumn().notNull().default(3),
-  language: text({ enum: LANGUAGES }).notNull(),
-  createdAt: timestampColumn().notNull(),
-  deletedAt: timestampColumn(),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: idColumn(),
+    /** A lowercase email address or an E.164 phone number; null once the account is deleted. */
+    identifier: text().unique(),
+    /** Empty before profile setup and after account deletion. */
+    name: text().notNull().default(""),
+    /** `name` through `normalizeSearchText`, for search and ordering. */
+    searchName: text().notNull().default(""),
+    photoMediaId: uuid(),
+    birthDate: date(),
+    level: levelColumn().notNull().default(3),
+    language: text({ enum: LANGUAGES }).notNull(),
+    createdAt: timestampColumn().notNull(),
+    deletedAt: timestampColumn(),
+  },
+  (table) => [index().on(table.searchName, table.id)],
+);
 
 export const sessions = pgTable(
   "sessions",

@@ -62,7 +62,7 @@ const selectCardPage = definePreparedQuery((database) =>
         eq(cards.ownerId, ownerId),
         eq(cards.clubId, clubId),
         eq(cards.isRevealed, true),
-        sql`${cards.rarity} = coalesce(${sql.placeholder("rarity")}, ${cards.rarity})`,
+        sql`(${cards.rarity} <> ${sql.placeholder("rarity")}) is not true`,
         sql`(${rarityRank}, ${cards.issuedMonth}, ${cards.id}) < (${sql.placeholder("beforeRank")},
           ${sql.placeholder("beforeMonth")}, ${sql.placeholder("beforeId")})`,
       ),

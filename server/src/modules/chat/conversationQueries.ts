@@ -6,12 +6,11 @@ import type { Member } from "../../http/access.ts";
 import { createNotFoundError } from "../../http/errors.ts";
 import { createPage, PAGE_SIZE, parseCursor, timeCursorSchema } from "../../http/pagination.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
-import { toPlayer, type PlayerRow } from "../accounts/players.ts";
+import { playerJson, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { assertParticipant, playerIdsColumn } from "./access.ts";
 import {
   blockedUserIds,
   isNotBlocked,
-  playerJson,
   selectPreview,
   toMessagePreview,
   viewerId,

@@ -3,18 +3,11 @@ import type { Context } from "../../context.ts";
 import { definePreparedQuery, getOnlyRow, type Database } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { createPage, parseCursor } from "../../http/pagination.ts";
-import type { PlayerRow } from "../accounts/players.ts";
-import { toMedia } from "../media/service.ts";
-import { media, type MediaRow } from "../media/tables.ts";
+import { playerJson, type PlayerRow } from "../accounts/players.ts";
+import { mediaJson, toMedia, type MediaViewRow } from "../media/service.ts";
 import { listProposalsByMessageIds } from "../proposals/views.ts";
 import { getConversationDetail } from "./conversationQueries.ts";
-import {
-  isNotBlocked,
-  playerJson,
-  selectPreview,
-  toMessagePreview,
-  type PreviewRow,
-} from "./previews.ts";
+import { isNotBlocked, selectPreview, toMessagePreview, type PreviewRow } from "./previews.ts";
 import { listMessageActions } from "./rules.ts";
 import { sequenceSchema, type Message, type MessagePage, type MessageQuery } from "./schemas.ts";
 import { messages, type MessageRow } from "./tables.ts";
@@ -26,7 +19,7 @@ const MAX_SEQUENCE = 2 ** 31 - 1;
 
 type MessageViewRow = MessageRow & {
   sender: PlayerRow;
-  media: MediaRow | null;
+  media: MediaViewRow | null;
   replyTo: PreviewRow | null;
 };
 
@@ -43,11 +36,10 @@ function defineMessageQuery(options: QueryOptions): (database: Database) => Mess
       .select({
         ...getTableColumns(messages),
         sender: sql<PlayerRow>`(select ${playerJson} from users where id = messages.sender_id)`,
-        media,
+        media: sql<MediaViewRow | null>`(select ${mediaJson} from media where id = messages.media_id)`,
         replyTo: selectPreview(sql`preview.id = messages.reply_to_id`),
       })
       .from(messages)
-      .leftJoin(media, eq(media.id, messages.mediaId))
       .where(
         and(
           eq(messages.conversationId, sql.placeholder("conversationId")),
@@ -91,13 +83,13 @@ async function toMessages(
   const proposalMessageIds = proposalRows.map(({ id }) => id);
   const proposals = await listProposalsByMessageIds(context, viewer, proposalMessageIds);
   return rows.map((row) => ({
-    ...toMessagePreview(context, viewer, row),
     conversationId: row.conversationId,
     media: row.media && toMedia(context, row.media),
     waveform: row.waveform,
     proposal: proposals.get(row.id) ?? null,
     replyTo: row.replyTo && toMessagePreview(context, viewer, row.replyTo),
     allowedActions: listMessageActions(viewer, row),
+    ...toMessagePreview(context, viewer, row),
   }));
 }
 

@@ -2,7 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Member } from "../../http/access.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
-import { toPlayer, type PlayerRow } from "../accounts/players.ts";
+import { playerJson, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import type { MessagePreview } from "./schemas.ts";
 import type { MessageType } from "./tables.ts";
 
@@ -17,10 +17,6 @@ export const blockedUserIds: SQL<string[]> = sql`
 export function isNotBlocked(senderId: SQL): SQL {
   return sql`${senderId} not in (select blocked_id from blocks where blocker_id = ${viewerId})`;
 }
-
-export const playerJson = sql`json_build_object(
-  'userId', users.id, 'name', users.name, 'photoMediaId', users.photo_media_id,
-  'level', users.level)`;
 
 export type PreviewRow = {
   id: string;

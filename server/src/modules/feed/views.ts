@@ -5,8 +5,7 @@ import { formatClubTime } from "../../lib/clubTime.ts";
 import { playerColumns, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import type { Score } from "../games/schemas.ts";
 import type { Side } from "../games/tables.ts";
-import { toMedia } from "../media/service.ts";
-import { media, type MediaRow } from "../media/tables.ts";
+import { mediaJson, toMedia, type MediaViewRow } from "../media/service.ts";
 import type { LinkedGame, Moment } from "./schemas.ts";
 import { moments } from "./tables.ts";
 
@@ -38,7 +37,7 @@ export const momentViewColumns = {
   caption: moments.caption,
   createdAt: moments.createdAt,
   uploader: playerColumns,
-  media,
+  media: mediaJson,
   game: sql<LinkedGameRow | null>`(select ${linkedGameColumn} from games where games.id = moments.game_id)`,
 };
 
@@ -47,7 +46,7 @@ type MomentViewRow = {
   caption: string;
   createdAt: Date;
   uploader: PlayerRow;
-  media: MediaRow;
+  media: MediaViewRow;
   game: LinkedGameRow | null;
 };
 

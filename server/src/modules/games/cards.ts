@@ -39,9 +39,9 @@ export function toGameCard(context: Context, viewer: Member, row: GameCardRow): 
   const game = toGame(context, viewer, row);
   const isUpcoming = game.status === "open" || game.status === "full";
   return {
-    ...game,
     isSuggested: game.isFitForViewer && isInSuggestionWindow(row, context.clock.getNow()),
     weather: isUpcoming ? row.weather : null,
     awards: row.awards,
+    ...game,
   };
 }

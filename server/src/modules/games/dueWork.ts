@@ -7,7 +7,7 @@ import { memberships } from "../members/tables.ts";
 import { isFitForUser, notifyOfGame, type GameMessage } from "./notifications.ts";
 import { findGameState } from "./queries.ts";
 import { SUGGESTION_WINDOW_HOURS } from "./rules.ts";
-import { games, signups, type GameRow } from "./tables.ts";
+import { games, isScheduled, signups, type GameRow } from "./tables.ts";
 import { hasOpenSlot } from "./views.ts";
 
 const REMINDER_LEAD_HOURS = 2;
@@ -15,11 +15,7 @@ const REMINDER_LEAD_HOURS = 2;
 type DueNotification = { game: GameRow; userIds: string[]; deduplicationKey: string };
 
 function isStartingWithin(now: Date, hourCount: number): SQL | undefined {
-  return and(
-    eq(games.state, "scheduled"),
-    gt(games.startsAt, now),
-    lte(games.startsAt, addHours(now, hourCount)),
-  );
+  return and(isScheduled, gt(games.startsAt, now), lte(games.startsAt, addHours(now, hourCount)));
 }
 
 function isUnsent(deduplicationKey: SQL<string>): SQL {

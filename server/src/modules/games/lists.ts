@@ -30,8 +30,9 @@ const cursorKey = sql`(${sql.placeholder("cursorTime")}, ${sql.placeholder("curs
 const sortKey = sql`(${games.startsAt}, ${games.id})`;
 
 const isInClub = eq(games.clubId, sql.placeholder("clubId"));
-const isViewerPlaying = sql<boolean>`exists (
-  select from signups where game_id = games.id and user_id = ${viewerId})`;
+/** For games that have not ended. */
+const isViewerPlaying = sql<boolean>`games.id in (
+  select game_id from signups where user_id = ${viewerId} and ends_at > ${now})`;
 const isViewerWaitlisted = sql`exists (
   select from waitlist_entries where game_id = games.id and user_id = ${viewerId})`;
 const isFitForViewer = sql`(${games.startsAt} > ${now} and ${hasOpenSlot}
@@ -102,7 +103,7 @@ const selectGamesAwaitingResult = definePreparedQuery((database) =>
 const selectGameDays = definePreparedQuery((database) =>
   database
     .select({
-      date: sql<string>`to_char(starts_at at time zone ${sql.placeholder("timeZone")}, 'YYYY-MM-DD')`,
+      date: sql<string>`(starts_at at time zone ${sql.placeholder("timeZone")})::date`,
       gameCount: sql<number>`count(*)::integer`,
       isViewerPlaying: sql<boolean>`bool_or(${isViewerPlaying})`,
     })

@@ -7,7 +7,7 @@ import {
   listNotifications,
 } from "../../../test/factories.ts";
 import { cancelGame, createFullGame, signUp, withdraw } from "../../../test/gameFactories.ts";
-import { clock, context } from "../../../test/testServer.ts";
+import { clock, context, runJobs } from "../../../test/testServer.ts";
 import { sendGameReminders, suggestOpenGames } from "./dueWork.ts";
 
 const DAY_BEFORE_START = new Date("2027-01-11T19:00:00+02:00");
@@ -18,6 +18,7 @@ describe("a new game", () => {
     const setup = await createClub({ playerCount: 1 });
 
     const game = await createGame(setup);
+    await runJobs();
 
     expect(await listNotifications(setup.players[0], "game_opened")).toEqual([]);
     expect(await listNotifications(setup.players[0], "game_fits")).toMatchObject([
@@ -30,6 +31,7 @@ describe("a new game", () => {
     const member = await addMember(setup.club, await createUser({ level: 6, language: "he" }));
 
     await createGame(setup);
+    await runJobs();
 
     expect(await listNotifications(member, "game_opened")).toMatchObject([
       { title: "משחק חדש בRiverside" },

@@ -1,10 +1,9 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { formatGameTime } from "../../i18n/translate.ts";
 import { users } from "../accounts/tables.ts";
 import { clubs, courts } from "../clubs/tables.ts";
-import { memberships } from "../members/tables.ts";
 import { sendNotifications } from "../notifications/send.ts";
 import type { NotificationKind } from "../notifications/tables.ts";
 import { games, type GameRow } from "./tables.ts";
@@ -80,42 +79,4 @@ export function notifyOfGame(
   notification: GameNotification,
 ): Promise<void> {
   return sendGameMessage(context, game, { ...notification, link: getGameLink(game) });
-}
-
-/**
- * Sends each active member except `excludedUserIds` one notification for all of `newGames`, worded
- * "fits you" if one of them does. It opens the first game that fits, or else the first game.
- */
-export async function announceGames(
-  context: Context,
-  newGames: GameRow[],
-  excludedUserIds: string[],
-): Promise<void> {
-  const [firstGame] = newGames;
-  if (!firstGame) {
-    return;
-  }
-  const members = await context.database
-    .select({
-      userId: users.id,
-      fittingGameId: sql<string | null>`(
-        select games.id from games
-        where games.id = any(${sql.param(newGames.map(({ id }) => id))}) and ${isFitForUser}
-        order by games.starts_at limit 1)`,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.clubId, firstGame.clubId), eq(memberships.status, "active")));
-  const listRecipientIds = (gameId: string | null): string[] =>
-    members
-      .filter((member) => member.fittingGameId === gameId)
-      .map(({ userId }) => userId)
-      .filter((userId) => !excludedUserIds.includes(userId));
-  const isBatch = newGames.length > 1;
-  for (const game of newGames) {
-    const message = isBatch ? "weeklyFits" : "fits";
-    await notifyOfGame(context, game, { message, userIds: listRecipientIds(game.id) });
-  }
-  const message = isBatch ? "weeklyOpened" : "opened";
-  await notifyOfGame(context, firstGame, { message, userIds: listRecipientIds(null) });
 }

@@ -22,6 +22,9 @@ export type Format = (typeof FORMATS)[number];
 export const SIDES = ["A", "B"] as const;
 export type Side = (typeof SIDES)[number];
 
+/** A literal rather than a parameter, so that a generic plan can use the partial index. */
+export const isScheduled = sql`games.state = 'scheduled'`;
+
 /** The migration `overlap_constraints` adds the exclusion constraints of both tables. */
 export const games = pgTable(
   "games",

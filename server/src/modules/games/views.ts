@@ -51,7 +51,7 @@ export function toGame(context: Context, viewer: Member, row: GameViewRow): Game
   const now = context.clock.getNow();
   const waitlistIndex = row.waitlistUserIds.indexOf(viewer.userId);
   const isWaitlisted = waitlistIndex >= 0;
-  const allowedActions = listAllowedActions(row, { ...viewer, isWaitlisted }, now);
+  const allowedActions = listAllowedActions(row, { isWaitlisted, ...viewer }, now);
   const isViewerLevelInRange = isLevelInRange(row, viewer.level);
   return {
     id: row.id,
@@ -69,9 +69,9 @@ export function toGame(context: Context, viewer: Member, row: GameViewRow): Game
     capacity: getCapacity(row.format),
     feeAmount: row.feeAmount,
     signups: row.signups.map((signup) => ({
-      ...toPlayer(context, viewer, signup),
       side: signup.side,
       slotIndex: signup.slotIndex,
+      ...toPlayer(context, viewer, signup),
     })),
     waitlistCount: row.waitlistUserIds.length,
     viewerWaitlistPosition: isWaitlisted ? waitlistIndex + 1 : null,

@@ -2,7 +2,7 @@ import { and, eq, isNotNull, lt, or, sql } from "drizzle-orm";
 import { differenceInCalendarDays, parseISO } from "date-fns";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
-import { definePreparedQuery } from "../../db/database.ts";
+import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { ApiError } from "../../http/errors.ts";
 import { createPage, MIN_UUID, PAGE_SIZE, parseCursor } from "../../http/pagination.ts";
@@ -11,8 +11,14 @@ import { formatClubDate } from "../../lib/clubTime.ts";
 import { normalizeSearchText } from "../../lib/typedText.ts";
 import { playerColumns, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { users } from "../accounts/tables.ts";
+import { inactiveUserIds } from "../members/inactive.ts";
 import { memberships } from "../members/tables.ts";
-import { calculateTotals, getNextReminderDate, getSkipReason, type BalanceState } from "./rules.ts";
+import {
+  getNextReminderDate,
+  getReminderCutoffDate,
+  getSkipReason,
+  type BalanceState,
+} from "./rules.ts";
 import type { BalancePage, BalanceQuery, MemberBalance } from "./schemas.ts";
 import { balances } from "./tables.ts";
 
@@ -20,16 +26,13 @@ export type MemberBalanceRow = PlayerRow & BalanceState & { searchName: string }
 
 const balance = sql`coalesce(${balances.balance}, 0)`.mapWith(Number);
 const isActive = sql<boolean>`${memberships.status} = 'active'`;
-const balanceStateColumns = {
+const memberBalanceColumns = {
+  ...playerColumns,
   isActive,
   balance,
   chargedAmount: sql`coalesce(${balances.chargedAmount}, 0)`.mapWith(Number),
   paidAmount: sql`coalesce(${balances.paidAmount}, 0)`.mapWith(Number),
   remindedOn: balances.remindedOn,
-};
-const memberBalanceColumns = {
-  ...playerColumns,
-  ...balanceStateColumns,
   searchName: users.searchName,
 };
 
@@ -60,13 +63,23 @@ const selectBalancePage = definePreparedQuery((database) =>
     .prepare("select_balance_page"),
 );
 
-const selectBalanceStates = definePreparedQuery((database) =>
+const selectTotals = definePreparedQuery((database) =>
   database
-    .select(balanceStateColumns)
+    .select({
+      owedAmount: sql`coalesce(-sum(balance) filter (where balance < 0), 0)`.mapWith(Number),
+      creditAmount: sql`coalesce(sum(balance) filter (where balance > 0), 0)`.mapWith(Number),
+      chargedAmount: sql`coalesce(sum(charged_amount), 0)`.mapWith(Number),
+      paidAmount: sql`coalesce(sum(paid_amount), 0)`.mapWith(Number),
+      debtorCount: sql`count(*) filter (where balance < 0)`.mapWith(Number),
+      remindableCount: sql`count(*) filter (
+        where balance < 0 and user_id not in ${inactiveUserIds}
+          and (reminded_on > ${sql.placeholder("reminderCutoffDate")}) is not true)`.mapWith(
+        Number,
+      ),
+    })
     .from(balances)
-    .innerJoin(memberships, isMembershipBalance)
     .where(eq(balances.clubId, sql.placeholder("clubId")))
-    .prepare("select_balance_states"),
+    .prepare("select_balance_totals"),
 );
 
 const selectMemberBalances = definePreparedQuery((database) =>
@@ -93,7 +106,6 @@ export function toMemberBalance(
   const { isActive, balance, chargedAmount, paidAmount, remindedOn } = row;
   const today = formatClubDate(context.clock.getNow(), viewer.timeZone);
   return {
-    ...toPlayer(context, viewer, row),
     isActive,
     balance,
     chargedAmount,
@@ -103,6 +115,7 @@ export function toMemberBalance(
       : null,
     nextReminderOn: remindedOn && getNextReminderDate(remindedOn),
     skipReason: getSkipReason(row, today),
+    ...toPlayer(context, viewer, row),
   };
 }
 
@@ -118,7 +131,9 @@ export async function listBalances(
   const { clubId } = manager;
   const [afterBalance, afterName, afterId] =
     parseCursor(balanceCursorSchema, query.cursor) ?? FIRST_BALANCE_CURSOR;
-  const [rows, states] = await Promise.all([
+  const today = formatClubDate(context.clock.getNow(), manager.timeZone);
+  const reminderCutoffDate = getReminderCutoffDate(today);
+  const [rows, totalRows] = await Promise.all([
     selectBalancePage(context.database).execute({
       clubId,
       isBelowZeroOnly: query.filter === "below_zero",
@@ -127,14 +142,13 @@ export async function listBalances(
       afterName,
       afterId,
     }),
-    selectBalanceStates(context.database).execute({ clubId }),
+    selectTotals(context.database).execute({ clubId, reminderCutoffDate }),
   ]);
   const page = createPage(rows, {
     toItem: (row) => toMemberBalance(context, manager, row),
     getCursor: (row) => [row.balance, row.searchName, row.userId],
   });
-  const today = formatClubDate(context.clock.getNow(), manager.timeZone);
-  return { ...page, totals: calculateTotals(states, today) };
+  return { ...page, totals: getOnlyRow(totalRows) };
 }
 
 /** Leaves out each user who is neither an active member nor a former one with entries. */

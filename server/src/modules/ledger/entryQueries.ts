@@ -66,7 +66,6 @@ function toLedgerEntry(viewer: Member, row: EntryViewRow): LedgerEntry {
   const { gameId, gameStartsAt, creatorName, isReversed } = row;
   const isReversal = row.reversedEntryId !== null;
   return {
-    ...toRecordedEntry(row),
     signedAmount: getSignedAmount(row),
     note: row.note,
     game:
@@ -78,6 +77,7 @@ function toLedgerEntry(viewer: Member, row: EntryViewRow): LedgerEntry {
     canReverse: viewer.role === "manager" && !isReversal && !isReversed,
     createdByName: creatorName === null ? null : getDisplayName(viewer, creatorName),
     createdAt: formatClubTime(row.createdAt, viewer.timeZone),
+    ...toRecordedEntry(row),
   };
 }
 

@@ -1,6 +1,6 @@
-import { addDays, format, parseISO, startOfISOWeek } from "date-fns";
+import { format, parseISO, startOfISOWeek } from "date-fns";
 import { formatClubDate, parseLocalTime } from "../../lib/clubTime.ts";
-import { calculateSum } from "../../lib/collections.ts";
+import { addCalendarDays } from "../games/dates.ts";
 import type { GameRow } from "../games/tables.ts";
 import type { EntryKind } from "./tables.ts";
 
@@ -19,15 +19,6 @@ export type BalanceState = {
   chargedAmount: number;
   paidAmount: number;
   remindedOn: string | null;
-};
-
-export type Totals = {
-  owedAmount: number;
-  creditAmount: number;
-  chargedAmount: number;
-  paidAmount: number;
-  debtorCount: number;
-  remindableCount: number;
 };
 
 export function getOppositeKind(kind: EntryKind): EntryKind {
@@ -61,12 +52,13 @@ function formatDate(date: Date): string {
   return format(date, "yyyy-MM-dd");
 }
 
-function addDaysToDate(date: string, dayCount: number): string {
-  return formatDate(addDays(parseISO(date), dayCount));
+export function getNextReminderDate(remindedOn: string): string {
+  return addCalendarDays(remindedOn, REMINDER_INTERVAL_DAYS);
 }
 
-export function getNextReminderDate(remindedOn: string): string {
-  return addDaysToDate(remindedOn, REMINDER_INTERVAL_DAYS);
+/** Returns the latest `remindedOn` that allows another reminder on `today`. */
+export function getReminderCutoffDate(today: string): string {
+  return addCalendarDays(today, -REMINDER_INTERVAL_DAYS);
 }
 
 /** Returns why the member gets no reminder on the club's date `today`, or null if they get one. */
@@ -77,7 +69,7 @@ export function getSkipReason(member: BalanceState, today: string): SkipReason |
   if (!member.isActive) {
     return "not_a_member";
   }
-  if (member.remindedOn && today < getNextReminderDate(member.remindedOn)) {
+  if (member.remindedOn && member.remindedOn > getReminderCutoffDate(today)) {
     return "recently_reminded";
   }
   return null;
@@ -89,17 +81,5 @@ export function getLatestMondayReminderTime(now: Date, timeZone: string): Date {
     parseLocalTime(`${date}T${MONDAY_REMINDER_TIME}`, timeZone);
   const monday = formatDate(startOfISOWeek(parseISO(formatClubDate(now, timeZone))));
   const thisWeekTime = getReminderTime(monday);
-  return thisWeekTime <= now ? thisWeekTime : getReminderTime(addDaysToDate(monday, -7));
-}
-
-export function calculateTotals(members: BalanceState[], today: string): Totals {
-  const debtors = members.filter(({ balance }) => balance < 0);
-  return {
-    owedAmount: calculateSum(debtors.map(({ balance }) => -balance)),
-    creditAmount: calculateSum(members.map(({ balance }) => Math.max(balance, 0))),
-    chargedAmount: calculateSum(members.map(({ chargedAmount }) => chargedAmount)),
-    paidAmount: calculateSum(members.map(({ paidAmount }) => paidAmount)),
-    debtorCount: debtors.length,
-    remindableCount: debtors.filter((debtor) => !getSkipReason(debtor, today)).length,
-  };
+  return thisWeekTime <= now ? thisWeekTime : getReminderTime(addCalendarDays(monday, -7));
 }

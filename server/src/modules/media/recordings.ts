@@ -23,13 +23,18 @@ import { getMediaPath, type SourceFile, type StoredFile } from "./storage.ts";
 import { isRecordingTruncated } from "./truncation.ts";
 
 const RECORDING_FORMATS = [MP4, QTFF, WEBM];
+/** The defaults, 8 MiB for reading and 16 MiB for writing, apply to each upload in progress. */
+const BUFFER_BYTES = 1024 * 1024;
 
 /**
  * Copies the primary tracks to a new container without decoding them. The copy has a duration and
  * a seek index, and lacks the tags and timed metadata tracks in which a camera stores the location.
  */
 async function copyTracks(input: Input, format: OutputFormat, path: string): Promise<void> {
-  const output = new Output({ format, target: new FilePathTarget(path) });
+  const output = new Output({
+    format,
+    target: new FilePathTarget(path, { chunkSize: BUFFER_BYTES }),
+  });
   const conversion = await Conversion.init({
     input,
     output,
@@ -87,7 +92,10 @@ export async function storeRecording(
   mediaId: string,
   source: SourceFile,
 ): Promise<StoredFile> {
-  const input = new Input({ formats: RECORDING_FORMATS, source: new FilePathSource(source.path) });
+  const input = new Input({
+    formats: RECORDING_FORMATS,
+    source: new FilePathSource(source.path, { maxCacheSize: BUFFER_BYTES }),
+  });
   try {
     return await convertRecording(input, source, getMediaPath(context, mediaId, "original"));
   } catch (error) {

@@ -21,7 +21,17 @@ const selectMedia = definePreparedQuery((database) =>
     .prepare("select_media"),
 );
 
-export function toMedia(context: Context, row: MediaRow): Media {
+export type MediaViewRow = Pick<
+  MediaRow,
+  "id" | "type" | "hasThumbnail" | "width" | "height" | "durationSec"
+>;
+
+/** Selects a `MediaViewRow`, as one JSON value, from `media`. */
+export const mediaJson = sql<MediaViewRow>`json_build_object(
+  'id', media.id, 'type', media.type, 'hasThumbnail', media.has_thumbnail,
+  'width', media.width, 'height', media.height, 'durationSec', media.duration_sec)`;
+
+export function toMedia(context: Context, row: MediaViewRow): Media {
   return {
     id: row.id,
     type: row.type,

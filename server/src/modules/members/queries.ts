@@ -23,7 +23,7 @@ const selectMemberPage = definePreparedQuery((database) =>
       and(
         eq(memberships.clubId, sql.placeholder("clubId")),
         eq(memberships.status, "active"),
-        sql`${memberships.role} = coalesce(${sql.placeholder("role")}, ${memberships.role})`,
+        sql`(${memberships.role} <> ${sql.placeholder("role")}) is not true`,
         sql`strpos(${users.searchName}, ${sql.placeholder("search")}) > 0`,
         sql`(${users.searchName}, ${users.id}) > (${sql.placeholder("afterName")}, ${sql.placeholder("afterId")})`,
       ),

@@ -76,9 +76,9 @@ export async function listInbox(
   });
   return createPage(rows, {
     toItem: ({ item, clubName, createdAt, timeZone }) => ({
-      ...item,
       clubName,
       createdAt: formatClubTime(createdAt, timeZone),
+      ...item,
     }),
     getCursor: (row) => [row.createdAt, row.sequenceNumber],
   });

@@ -5,11 +5,14 @@ import { coinChanges } from "./tables.ts";
 
 type SqlValue = SQLWrapper | string;
 
+/** A member's coins, as an aggregate over their rows of `coinChanges`. */
+export const coinTotal = sql<number>`(${STARTING_COINS} + coalesce(sum(coin_changes.amount), 0))::int`;
+
 /** Selects a member's coins: at the end of `lastMonth` if it is given, otherwise now. */
 export function selectCoins(clubId: SqlValue, userId: SqlValue, lastMonth?: SqlValue): SQL<number> {
   const monthFilter = lastMonth ? sql`and coin_changes.month <= ${lastMonth}` : sql``;
   return sql<number>`(
-    select (${STARTING_COINS} + coalesce(sum(amount), 0))::int from coin_changes
+    select ${coinTotal} from coin_changes
     where coin_changes.club_id = ${clubId} and coin_changes.user_id = ${userId} ${monthFilter})`;
 }
 

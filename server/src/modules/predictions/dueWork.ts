@@ -18,7 +18,7 @@ export async function refundOverduePredictions(context: Context): Promise<void> 
     .selectDistinct({ gameId: games.id, clubId: games.clubId })
     .from(predictions)
     .innerJoin(games, eq(games.id, predictions.gameId))
-    .where(and(eq(predictions.status, "open"), lte(games.endsAt, latestEnd)));
+    .where(and(sql`${predictions.status} = 'open'`, lte(games.endsAt, latestEnd)));
   for (const { gameId, clubId } of overdueGames) {
     await runWithClubLock(context, clubId, (context) =>
       refundGamePredictions(context, gameId, "result_overdue"),

@@ -80,8 +80,8 @@ export async function listMyPredictions(
       gameId: row.gameId,
       startsAt: formatClubTime(row.startsAt, viewer.timeZone),
       signups: row.signups.map((signup) => ({
-        ...toPlayer(context, viewer, signup),
         side: signup.side,
+        ...toPlayer(context, viewer, signup),
       })),
     }),
     getCursor: (row) => [row.createdAt, row.id],

@@ -1,4 +1,4 @@
-import { and, eq, lt, or, sql } from "drizzle-orm";
+import { and, eq, lt, lte, or, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/database.ts";
@@ -9,9 +9,10 @@ import { users } from "../accounts/tables.ts";
 import { memberships } from "../members/tables.ts";
 import { getMonthPage } from "../monthly-work/monthPages.ts";
 import { getClubMonth, getMonthStart, shiftMonth } from "../monthly-work/months.ts";
-import { selectCoins } from "./coins.ts";
+import { coinTotal } from "./coins.ts";
 import { STARTING_COINS } from "./rules.ts";
 import type { PredictionTable, Predictor, TableQuery } from "./schemas.ts";
+import { coinChanges } from "./tables.ts";
 
 type MonthRecord = Pick<Predictor, "winnings" | "wonCount" | "lostCount">;
 
@@ -33,10 +34,19 @@ const selectPredictors = definePreparedQuery((database) => {
   const balances = database
     .select({
       userId: memberships.userId,
-      coins: selectCoins(clubId, sql`memberships.user_id`, month).as("coins"),
+      coins: coinTotal.as("coins"),
     })
     .from(memberships)
+    .leftJoin(
+      coinChanges,
+      and(
+        eq(coinChanges.clubId, clubId),
+        eq(coinChanges.userId, memberships.userId),
+        lte(coinChanges.month, month),
+      ),
+    )
     .where(and(eq(memberships.clubId, clubId), eq(memberships.status, "active"), wasMemberInMonth))
+    .groupBy(memberships.userId)
     .as("balances");
   const ranked = database
     .select({
@@ -88,11 +98,11 @@ export async function getPredictionTable(
     afterPosition,
   });
   const toPredictor = (row: (typeof rows)[number]): Predictor => ({
-    ...toPlayer(context, viewer, row),
-    ...row.record,
     rank: row.rank,
     coins: row.coins,
     isAboveStart: row.coins > STARTING_COINS,
+    ...toPlayer(context, viewer, row),
+    ...row.record,
   });
   const viewerRow = rows.find(({ userId }) => userId === viewer.userId);
   const page = createPage(

@@ -54,3 +54,28 @@ export function replayResults(
   }
   return changes;
 }
+
+function isSameOutcome(first: RatingChange, second: RatingChange): boolean {
+  return (
+    first.before === second.before && first.after === second.after && first.streak === second.streak
+  );
+}
+
+/** `obsolete` holds the stored changes that the replay lacks; `updated`, the new or different ones. */
+export function compareChanges(
+  storedChanges: RatingChange[],
+  replayedChanges: RatingChange[],
+): { obsolete: RatingChange[]; updated: RatingChange[] } {
+  const getKey = ({ gameId, userId }: RatingChange): string => gameId + userId;
+  const unmatchedChanges = new Map(storedChanges.map((change) => [getKey(change), change]));
+  const updated = [];
+  for (const change of replayedChanges) {
+    const key = getKey(change);
+    const storedChange = unmatchedChanges.get(key);
+    unmatchedChanges.delete(key);
+    if (!storedChange || !isSameOutcome(storedChange, change)) {
+      updated.push(change);
+    }
+  }
+  return { obsolete: [...unmatchedChanges.values()], updated };
+}

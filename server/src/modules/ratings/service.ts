@@ -2,6 +2,7 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import {
   calculateRatingDelta,
+  compareChanges,
   INITIAL_RATING,
   replayResults,
   type PlayerState,
@@ -12,15 +13,12 @@ import { playerRatings, ratingChanges } from "./tables.ts";
 
 type ReplayStart = { id: string; clubId: string; startsAt: Date };
 
-/** Returns the ids of the players whose changes were deleted. */
-async function deleteChangesFrom(context: Context, start: ReplayStart): Promise<string[]> {
-  const { rows } = await context.database.execute<{ userId: string }>(sql`
-    with deleted as (
-      delete from ${ratingChanges}
-      where club_id = ${start.clubId} and (starts_at, game_id) >= (${start.startsAt}, ${start.id})
-      returning user_id)
-    select distinct user_id as "userId" from deleted`);
-  return rows.map(({ userId }) => userId);
+async function listChangesFrom(context: Context, start: ReplayStart): Promise<RatingChange[]> {
+  const { rows } = await context.database.execute<RatingChange>(sql`
+    select game_id as "gameId", user_id as "userId", is_win as "isWin", before, after, streak
+    from ${ratingChanges}
+    where club_id = ${start.clubId} and (starts_at, game_id) >= (${start.startsAt}, ${start.id})`);
+  return rows;
 }
 
 async function listRatedResultsFrom(context: Context, start: ReplayStart): Promise<RatedResult[]> {
@@ -54,14 +52,23 @@ async function getStatesBefore(
   return new Map(rows.map(({ userId, ...state }) => [userId, state]));
 }
 
-async function insertChanges(context: Context, changes: RatingChange[]): Promise<void> {
+async function deleteChanges(context: Context, changes: RatingChange[]): Promise<void> {
+  await context.database.execute(sql`
+    delete from ${ratingChanges}
+    using json_to_recordset(${JSON.stringify(changes)}) as change("gameId" uuid, "userId" uuid)
+    where game_id = change."gameId" and user_id = change."userId"`);
+}
+
+async function upsertChanges(context: Context, changes: RatingChange[]): Promise<void> {
   await context.database.execute(sql`
     insert into ${ratingChanges} (game_id, user_id, club_id, starts_at, is_win, before, after, streak)
     select games.id, change."userId", games.club_id, games.starts_at, change."isWin",
       change.before, change.after, change.streak
     from json_to_recordset(${JSON.stringify(changes)})
       as change("gameId" uuid, "userId" uuid, "isWin" boolean, before int, after int, streak int)
-    join games on games.id = change."gameId"`);
+    join games on games.id = change."gameId"
+    on conflict (game_id, user_id) do update set is_win = excluded.is_win,
+      before = excluded.before, after = excluded.after, streak = excluded.streak`);
 }
 
 async function rebuildPlayerRatings(
@@ -95,17 +102,19 @@ async function rebuildPlayerRatings(
 }
 
 /**
- * Reverses and reapplies the club's rating changes from `game` onward, so that stored ratings equal
- * a replay from 1500. The caller holds the club lock and has stored or deleted the game's result.
+ * Replays the club's results from `game` onward and writes the rows that differ, so that stored
+ * ratings equal a replay from 1500. The caller holds the club lock and has stored or deleted the game's result.
  */
 export async function applyRatingChanges(context: Context, game: ReplayStart): Promise<void> {
-  const previousPlayerIds = await deleteChangesFrom(context, game);
+  const storedChanges = await listChangesFrom(context, game);
   const results = await listRatedResultsFrom(context, game);
   const playerIds = results.flatMap(({ winnerIds, loserIds }) => [...winnerIds, ...loserIds]);
-  const userIds = [...new Set([...previousPlayerIds, ...playerIds])];
-  const startStates = await getStatesBefore(context, game, userIds);
-  await insertChanges(context, replayResults(startStates, results));
-  await rebuildPlayerRatings(context, game.clubId, userIds);
+  const startStates = await getStatesBefore(context, game, [...new Set(playerIds)]);
+  const { obsolete, updated } = compareChanges(storedChanges, replayResults(startStates, results));
+  await deleteChanges(context, obsolete);
+  await upsertChanges(context, updated);
+  const affectedIds = new Set([...obsolete, ...updated].map(({ userId }) => userId));
+  await rebuildPlayerRatings(context, game.clubId, [...affectedIds]);
 }
 
 /** Returns what each winner would gain, from the ratings at the start of `game`. */

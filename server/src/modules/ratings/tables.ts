@@ -3,7 +3,7 @@ import { timestampColumn } from "../../db/columns.ts";
 import { users } from "../accounts/tables.ts";
 import { clubs } from "../clubs/tables.ts";
 
-/** One row per player of each rated result. A replay rewrites these rows in bulk. */
+/** One row per player of each rated result. A replay rewrites the rows that differ. */
 export const ratingChanges = pgTable(
   "rating_changes",
   {

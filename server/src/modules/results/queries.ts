@@ -1,42 +1,34 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { definePreparedQuery } from "../../db/database.ts";
+import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
-import { playerColumns, toPlayer } from "../accounts/players.ts";
-import { users } from "../accounts/tables.ts";
+import { playerJson, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { getGame } from "../games/queries.ts";
 import type { Score } from "../games/schemas.ts";
-import { ratingChanges } from "../ratings/tables.ts";
+import { games } from "../games/tables.ts";
 import type { ResultDetail } from "./schemas.ts";
-import { resultRevisions, results } from "./tables.ts";
+import { results } from "./tables.ts";
 
-const selectRatingChanges = definePreparedQuery((database) =>
+type RevisionRow = Omit<ResultDetail["revisions"][number], "author"> & { author: PlayerRow };
+
+const selectResultHistory = definePreparedQuery((database) =>
   database
     .select({
-      userId: ratingChanges.userId,
-      before: ratingChanges.before,
-      after: ratingChanges.after,
+      ratingChanges: sql<ResultDetail["ratingChanges"]>`(
+        select coalesce(json_agg(
+          json_build_object('userId', user_id, 'before', before, 'after', after)), '[]')
+        from rating_changes where game_id = games.id)`,
+      revisions: sql<RevisionRow[]>`(
+        select coalesce(json_agg(json_build_object(
+          'id', revision.id, 'before', before, 'after', after, 'createdAt', revision.created_at,
+          'author', ${playerJson}) order by revision.id desc), '[]')
+        from result_revisions as revision join users on users.id = revision.user_id
+        where game_id = games.id)`,
     })
-    .from(ratingChanges)
-    .where(eq(ratingChanges.gameId, sql.placeholder("gameId")))
-    .prepare("select_game_rating_changes"),
-);
-
-const selectRevisions = definePreparedQuery((database) =>
-  database
-    .select({
-      id: resultRevisions.id,
-      before: resultRevisions.before,
-      after: resultRevisions.after,
-      createdAt: resultRevisions.createdAt,
-      author: playerColumns,
-    })
-    .from(resultRevisions)
-    .innerJoin(users, eq(users.id, resultRevisions.userId))
-    .where(eq(resultRevisions.gameId, sql.placeholder("gameId")))
-    .orderBy(desc(resultRevisions.id))
-    .prepare("select_result_revisions"),
+    .from(games)
+    .where(eq(games.id, sql.placeholder("gameId")))
+    .prepare("select_result_history"),
 );
 
 export async function findScore(context: Context, gameId: string): Promise<Score | undefined> {
@@ -53,18 +45,18 @@ export async function getResultDetail(
   viewer: Member,
   gameId: string,
 ): Promise<ResultDetail> {
-  const [game, changes, revisions] = await Promise.all([
+  const [game, historyRows] = await Promise.all([
     getGame(context, viewer, gameId),
-    selectRatingChanges(context.database).execute({ gameId }),
-    selectRevisions(context.database).execute({ gameId }),
+    selectResultHistory(context.database).execute({ gameId }),
   ]);
+  const { ratingChanges, revisions } = getOnlyRow(historyRows);
   return {
     game,
-    ratingChanges: changes,
+    ratingChanges,
     revisions: revisions.map((revision) => ({
       ...revision,
       author: toPlayer(context, viewer, revision.author),
-      createdAt: formatClubTime(revision.createdAt, viewer.timeZone),
+      createdAt: formatClubTime(new Date(revision.createdAt), viewer.timeZone),
     })),
   };
 }

@@ -9,7 +9,7 @@ import {
   listGames,
   signUp,
 } from "../../../test/gameFactories.ts";
-import { clock, context, createClient, START_TIME } from "../../../test/testServer.ts";
+import { clock, context, createClient, runJobs, START_TIME } from "../../../test/testServer.ts";
 import { runDueWork } from "../../jobs/worker.ts";
 import { extendSchedules } from "./dueWork.ts";
 
@@ -44,6 +44,7 @@ describe("a new schedule", () => {
 
   it("sends a fitting player one notification for the batch", async () => {
     const { players } = await createScheduledClub();
+    await runJobs();
 
     expect(await listNotifications(players[0], "game_fits")).toHaveLength(1);
   });
@@ -78,10 +79,12 @@ describe("a new schedule", () => {
 describe("the periodic job", () => {
   it("creates and sends nothing twice when it runs twice after three days of downtime", async () => {
     const setup = await createScheduledClub();
+    await runJobs();
     clock.setNow(addDays(START_TIME, 3));
 
     await Promise.all([runDueWork(context), runDueWork(context)]);
     await runDueWork(context);
+    await runJobs();
 
     expect(await listLocalStarts(setup)).toEqual(["01-19T19:00", "01-26T19:00"]);
     expect(await listNotifications(setup.players[0], "game_fits")).toHaveLength(2);

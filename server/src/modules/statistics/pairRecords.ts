@@ -28,25 +28,32 @@ export const isPlayerChange = and(
   eq(ratingChanges.clubId, sql.placeholder("clubId")),
 );
 
-const selectPairRecords = definePreparedQuery((database) =>
-  database
+const selectPairRecords = definePreparedQuery((database) => {
+  const records = database
     .select({
-      ...playerColumns,
-      winCount: sql<number>`(count(*) filter (where ${ratingChanges.isWin}))::int`,
-      lossCount: sql<number>`(count(*) filter (where not ${ratingChanges.isWin}))::int`,
+      userId: otherChanges.userId,
+      winCount: sql<number>`(count(*) filter (where ${ratingChanges.isWin}))::int`.as("win_count"),
+      lossCount: sql<number>`(count(*) filter (where not ${ratingChanges.isWin}))::int`.as(
+        "loss_count",
+      ),
     })
     .from(ratingChanges)
     .innerJoin(otherChanges, isInRelation)
-    .innerJoin(users, eq(users.id, otherChanges.userId))
     .where(isPlayerChange)
-    .groupBy(users.id)
+    .groupBy(otherChanges.userId)
     .having(
-      sql`(count(*), ${users.id}) < (${sql.placeholder("afterCount")}, ${sql.placeholder("afterId")})`,
+      sql`(count(*), ${otherChanges.userId}) < (${sql.placeholder("afterCount")}, ${sql.placeholder("afterId")})`,
     )
-    .orderBy(desc(sql`count(*)`), desc(users.id))
+    .orderBy(desc(sql`count(*)`), desc(otherChanges.userId))
     .limit(sql.placeholder("limit"))
-    .prepare("select_pair_records"),
-);
+    .as("records");
+  return database
+    .select({ ...playerColumns, winCount: records.winCount, lossCount: records.lossCount })
+    .from(records)
+    .innerJoin(users, eq(users.id, records.userId))
+    .orderBy(desc(sql`win_count + loss_count`), desc(users.id))
+    .prepare("select_pair_records");
+});
 
 /** Lists the record of `userId` against each opponent or with each partner, most games first. */
 export async function listPairRecords(
@@ -69,9 +76,9 @@ export async function listPairRecords(
   });
   return createPage(rows, {
     toItem: (row) => ({
-      ...toPlayer(context, viewer, row),
       winCount: row.winCount,
       lossCount: row.lossCount,
+      ...toPlayer(context, viewer, row),
     }),
     getCursor: (row) => [row.winCount + row.lossCount, row.userId],
     pageSize,

@@ -69,10 +69,10 @@ function toPlayerResult(context: Context, viewer: Member, row: ResultRow): Playe
   const partners = otherPlayers.filter(({ side }) => side === row.side);
   const opponents = otherPlayers.filter(({ side }) => side !== row.side);
   return {
-    ...fields,
     startsAt: formatClubTime(startsAt, viewer.timeZone),
     partners: partners.map((player) => toPlayer(context, viewer, player)),
     opponents: opponents.map((player) => toPlayer(context, viewer, player)),
+    ...fields,
   };
 }
 

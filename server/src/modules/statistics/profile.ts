@@ -1,12 +1,11 @@
-import { and, desc, eq, gte, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery, getOnlyRow } from "../../db/database.ts";
 import type { Member } from "../../http/access.ts";
 import { formatClubTime } from "../../lib/clubTime.ts";
-import { awards } from "../awards/tables.ts";
+import { users } from "../accounts/tables.ts";
 import { getClubMonth, getMonthStart } from "../monthly-work/months.ts";
-import { ratingChanges } from "../ratings/tables.ts";
-import { isPlayerChange, listPairRecords } from "./pairRecords.ts";
+import { listPairRecords } from "./pairRecords.ts";
 import { listPlayerResults } from "./playerResults.ts";
 import type { PlayerProfile } from "./schemas.ts";
 import { getStanding, toFormEntry, toRankingRow } from "./standings.ts";
@@ -14,64 +13,47 @@ import { getStanding, toFormEntry, toRankingRow } from "./standings.ts";
 const HISTORY_LENGTH = 60;
 const SECTION_LENGTH = 5;
 
-const selectRatingHistory = definePreparedQuery((database) =>
+const changesOfPlayer = sql`rating_changes
+  where user_id = users.id and club_id = ${sql.placeholder("clubId")}`;
+
+const selectProgress = definePreparedQuery((database) =>
   database
     .select({
-      startsAt: ratingChanges.startsAt,
-      before: ratingChanges.before,
-      after: ratingChanges.after,
+      monthChange: sql<number>`(
+        select coalesce(sum(after - before), 0)::int from ${changesOfPlayer}
+          and starts_at >= ${sql.placeholder("monthStart")})`,
+      ratingHistory: sql<PlayerProfile["ratingHistory"]>`(
+        select coalesce(json_agg(
+          json_build_object('startsAt', starts_at, 'before', before, 'after', after)
+          order by starts_at, game_id), '[]')
+        from (
+          select * from ${changesOfPlayer}
+          order by starts_at desc, game_id desc limit ${HISTORY_LENGTH}) as latest)`,
+      latestAward: sql<PlayerProfile["latestAward"]>`(
+        select json_build_object('category', category, 'month', month) from awards
+        where user_id = users.id and club_id = ${sql.placeholder("clubId")}
+        order by month desc, category limit 1)`,
     })
-    .from(ratingChanges)
-    .where(isPlayerChange)
-    .orderBy(desc(ratingChanges.startsAt), desc(ratingChanges.gameId))
-    .limit(HISTORY_LENGTH)
-    .prepare("select_rating_history"),
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .prepare("select_player_progress"),
 );
 
-const selectChangeSince = definePreparedQuery((database) =>
-  database
-    .select({
-      change: sql<number>`coalesce(sum(${ratingChanges.after} - ${ratingChanges.before}), 0)::int`,
-    })
-    .from(ratingChanges)
-    .where(and(isPlayerChange, gte(ratingChanges.startsAt, sql.placeholder("since"))))
-    .prepare("select_rating_change_since"),
-);
-
-const selectLatestAward = definePreparedQuery((database) =>
-  database
-    .select({ category: awards.category, month: awards.month })
-    .from(awards)
-    .where(
-      and(
-        eq(awards.userId, sql.placeholder("userId")),
-        eq(awards.clubId, sql.placeholder("clubId")),
-      ),
-    )
-    .orderBy(desc(awards.month), awards.category)
-    .limit(1)
-    .prepare("select_latest_player_award"),
-);
-
-async function listRatingHistory(
+async function getProgress(
   context: Context,
   { clubId, timeZone }: Member,
   userId: string,
-): Promise<PlayerProfile["ratingHistory"]> {
-  const rows = await selectRatingHistory(context.database).execute({ clubId, userId });
-  return rows
-    .toReversed()
-    .map((row) => ({ ...row, startsAt: formatClubTime(row.startsAt, timeZone) }));
-}
-
-async function getMonthChange(
-  context: Context,
-  { clubId, timeZone }: Member,
-  userId: string,
-): Promise<number> {
-  const since = getMonthStart(getClubMonth(context.clock.getNow(), timeZone), timeZone);
-  const rows = await selectChangeSince(context.database).execute({ clubId, userId, since });
-  return getOnlyRow(rows).change;
+): Promise<Pick<PlayerProfile, "monthChange" | "ratingHistory" | "latestAward">> {
+  const monthStart = getMonthStart(getClubMonth(context.clock.getNow(), timeZone), timeZone);
+  const row = getOnlyRow(
+    await selectProgress(context.database).execute({ clubId, userId, monthStart }),
+  );
+  const ratingHistory = row.ratingHistory.map(({ startsAt, before, after }) => ({
+    startsAt: formatClubTime(new Date(startsAt), timeZone),
+    before,
+    after,
+  }));
+  return { ...row, ratingHistory };
 }
 
 export async function getPlayerProfile(
@@ -80,15 +62,12 @@ export async function getPlayerProfile(
   userId: string,
 ): Promise<PlayerProfile> {
   const standing = await getStanding(context, viewer.clubId, userId);
-  const [monthChange, ratingHistory, [latestAward], opponents, partners, recentResults] =
-    await Promise.all([
-      getMonthChange(context, viewer, userId),
-      listRatingHistory(context, viewer, userId),
-      selectLatestAward(context.database).execute({ clubId: viewer.clubId, userId }),
-      listPairRecords(context, viewer, { userId, relation: "opponent" }, SECTION_LENGTH),
-      listPairRecords(context, viewer, { userId, relation: "partner" }, SECTION_LENGTH),
-      listPlayerResults(context, viewer, { userId }, SECTION_LENGTH),
-    ]);
+  const [progress, opponents, partners, recentResults] = await Promise.all([
+    getProgress(context, viewer, userId),
+    listPairRecords(context, viewer, { userId, relation: "opponent" }, SECTION_LENGTH),
+    listPairRecords(context, viewer, { userId, relation: "partner" }, SECTION_LENGTH),
+    listPlayerResults(context, viewer, { userId }, SECTION_LENGTH),
+  ]);
   const { summary } = standing;
   return {
     ...toRankingRow(context, viewer, standing),
@@ -99,9 +78,7 @@ export async function getPlayerProfile(
       outcome: toFormEntry(summary.streak > 0),
       length: Math.abs(summary.streak),
     },
-    monthChange,
-    ratingHistory,
-    latestAward: latestAward ?? null,
+    ...progress,
     opponents,
     partners,
     recentResults,

@@ -8,6 +8,7 @@ import { createTextSchema } from "../../http/validation.ts";
 import { normalizeSearchText } from "../../lib/typedText.ts";
 import { playerColumns } from "../accounts/players.ts";
 import { users } from "../accounts/tables.ts";
+import { inactiveUserIds } from "../members/inactive.ts";
 import { memberships } from "../members/tables.ts";
 import { playerRatings } from "../ratings/tables.ts";
 import type { RankingPage, RankingQuery } from "./schemas.ts";
@@ -41,8 +42,12 @@ const selectRatedPage = definePreparedQuery((database) => {
       rank: sql<number>`(rank() over (order by ${playerRatings.rating} desc))::int`.as("rank"),
     })
     .from(playerRatings)
-    .innerJoin(memberships, isMembershipRating)
-    .where(isActiveClubMember)
+    .where(
+      and(
+        eq(playerRatings.clubId, sql.placeholder("clubId")),
+        sql`${playerRatings.userId} not in ${inactiveUserIds}`,
+      ),
+    )
     .as("ranked");
   const { rating, lastChange, winCount, lossCount, form } = ranked;
   return database

@@ -5,6 +5,7 @@ import type { Member } from "../../http/access.ts";
 import { createNotFoundError } from "../../http/errors.ts";
 import { playerColumns, toPlayer, type PlayerRow } from "../accounts/players.ts";
 import { users } from "../accounts/tables.ts";
+import { inactiveUserIds } from "../members/inactive.ts";
 import { memberships } from "../members/tables.ts";
 import { playerRatings } from "../ratings/tables.ts";
 import type { FormEntry, RankingRow } from "./schemas.ts";
@@ -36,9 +37,8 @@ const selectStanding = definePreparedQuery((database) =>
       summary: playerRatings,
       higherRatedCount: sql<number>`(
         select count(*)::int from player_ratings as other
-        join memberships as other_membership using (club_id, user_id)
-        where other.club_id = memberships.club_id and other_membership.status = 'active'
-          and other.rating > player_ratings.rating)`,
+        where other.club_id = memberships.club_id and other.rating > player_ratings.rating
+          and other.user_id not in ${inactiveUserIds})`,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
@@ -78,12 +78,12 @@ export function toFormEntry(isWin: boolean): FormEntry {
 export function toRankingRow(context: Context, viewer: Member, standing: Standing): RankingRow {
   const { rank, summary } = standing;
   return {
-    ...toPlayer(context, viewer, standing),
     rank,
     rating: summary?.rating ?? null,
     lastChange: summary?.lastChange ?? null,
     winCount: summary?.winCount ?? 0,
     lossCount: summary?.lossCount ?? 0,
     form: summary?.form.map(toFormEntry) ?? [],
+    ...toPlayer(context, viewer, standing),
   };
 }

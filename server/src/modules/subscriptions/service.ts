@@ -6,13 +6,24 @@ import { isSubscriptionActive } from "./queries.ts";
 import type { PlanOffer, Subscription } from "./schemas.ts";
 import { subscriptions, type Plan } from "./tables.ts";
 
+/** The query takes the placeholder `now`. */
+export const subscriptionColumns = {
+  plan: subscriptions.plan,
+  active: isSubscriptionActive(sql.placeholder("now")),
+  expiresAt: subscriptions.expiresAt,
+};
+
+export function toSubscription(row: {
+  plan: Plan;
+  active: boolean;
+  expiresAt: Date;
+}): Subscription {
+  return { plan: row.plan, active: row.active, expiresAt: row.expiresAt.toISOString() };
+}
+
 const selectSubscription = definePreparedQuery((database) =>
   database
-    .select({
-      plan: subscriptions.plan,
-      active: isSubscriptionActive(sql.placeholder("now")),
-      expiresAt: subscriptions.expiresAt,
-    })
+    .select(subscriptionColumns)
     .from(subscriptions)
     .where(eq(subscriptions.userId, sql.placeholder("userId")))
     .prepare("select_subscription"),
@@ -23,7 +34,7 @@ export async function findSubscription(
   userId: string,
 ): Promise<Subscription | null> {
   const [row] = await selectSubscription(database).execute({ userId, now: clock.getNow() });
-  return row ? { ...row, expiresAt: row.expiresAt.toISOString() } : null;
+  return row ? toSubscription(row) : null;
 }
 
 export async function activateSubscription(

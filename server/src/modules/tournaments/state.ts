@@ -3,7 +3,7 @@ import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/errors.ts";
 import { publishEvent } from "../../realtime/events.ts";
-import type { PlayerRow } from "../accounts/players.ts";
+import { playerJson, type PlayerRow } from "../accounts/players.ts";
 import type { Court } from "../clubs/schemas.ts";
 import type { Score } from "../games/schemas.ts";
 import { games, type GameRow } from "../games/tables.ts";
@@ -32,11 +32,10 @@ export type TournamentState = TournamentRow & {
 /** Selects a `PlayerRow` for each user id in the JSON array `userIds`. */
 export function selectPlayers(userIds: string): SQL<PlayerRow[]> {
   return sql<PlayerRow[]>`(
-    select coalesce(json_agg(json_build_object(
-      'userId', users.id, 'name', users.name, 'photoMediaId', users.photo_media_id,
-      'level', users.level) order by entry.position), '[]')
-    from jsonb_array_elements_text(${sql.raw(userIds)}) with ordinality as entry (user_id, position)
-    join users on users.id = entry.user_id::uuid)`;
+    select coalesce(json_agg(
+      (select ${playerJson} from users where users.id = entry.user_id::uuid)
+      order by entry.position), '[]')
+    from jsonb_array_elements_text(${sql.raw(userIds)}) with ordinality as entry (user_id, position))`;
 }
 
 const selectTournament = definePreparedQuery((database) =>
