@@ -3,7 +3,7 @@ const linkHost = new URL(PUBLIC_URL).hostname;
 const { permissions } = require("./src/i18n/locales/en.json");
 
 const BRAND_COLOR = "#1747C4";
-const LANGUAGES = ["en", "he"];
+const LANGUAGES = ["en", "he", "ru", "ar", "es", "fr", "de", "pt"];
 
 /** The text of iOS permission prompts in one language. */
 function getNativeStrings(language) {

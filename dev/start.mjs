@@ -1,10 +1,14 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { lanNetwork } from "lan-network";
+import { networkInterfaces } from "node:os";
 
 // Starts the server, then Expo in the foreground, where it prints its QR code and reads keys.
 const port = process.env.PORT ?? "4000";
-const { address } = await lanNetwork();
+// A phone loads photos from the address in PUBLIC_URL, so that is the computer's network address.
+const { address = "localhost" } =
+  Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === "IPv4" && !internal) ?? {};
 
 const server = spawn(process.execPath, ["--import", "tsx", "dev/main.ts"], {
   cwd: "server",

@@ -29,9 +29,11 @@ jest.mock("@shopify/flash-list", () => ({
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-image-manipulator", () => ({ SaveFormat: { JPEG: "jpeg", PNG: "png" } }));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-video", () => ({ useVideoPlayer: () => ({}), VideoView: () => null }));
 jest.mock("expo-audio", () => ({
   RecordingPresets: { HIGH_QUALITY: {}, LOW_QUALITY: {} },
+  getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
   setAudioModeAsync: jest.fn(async () => undefined),
   useAudioPlayer: () => ({ addListener: () => ({ remove: jest.fn() }), pause: jest.fn() }),
@@ -50,7 +52,7 @@ jest.mock("expo-router", () => {
     router,
     Redirect: ({ href }) => useEffect(() => void router.replace(href), [href]),
     useFocusEffect: (effect) => useEffect(effect, [effect]),
-    useNavigation: () => ({ dispatch: jest.fn() }),
+    useNavigation: () => ({ dispatch: jest.fn(), addListener: () => jest.fn() }),
     usePathname: () => "/",
   };
 });

@@ -3,7 +3,16 @@ import { ScrollView, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 import { httpClient } from "@/api/client";
 import { queryClient } from "@/api/queryClient";
-import { Badge, Card, Chip, ListCard, ListRow, SectionLabel, Touchable } from "@/components/ui";
+import {
+  Badge,
+  Card,
+  Chip,
+  ListCard,
+  ListRow,
+  SectionLabel,
+  Text,
+  Touchable,
+} from "@/components/ui";
 import { useStore } from "@/lib/store";
 import { showErrorToast } from "@/lib/toast";
 import { useServices } from "@/services/context";
@@ -100,8 +109,15 @@ export function DevTools({ isHidden = false }: { isHidden?: boolean }): ReactNod
     >
       <ThemeProvider className={session ? "h-0 items-center" : "h-0 items-end pe-4"}>
         {session ? (
-          <Touchable aria-label="Development tools" hitSlop={12} onPress={() => setIsOpen(!isOpen)}>
-            <Badge label={pushCount > 0 ? `Dev · ${pushCount}` : "Dev"} tone="warning" />
+          <Touchable aria-label="Development tools" hitSlop={8} onPress={() => setIsOpen(!isOpen)}>
+            <Text
+              variant="tiny"
+              weight="semibold"
+              color="warning"
+              className="rounded-b-lg bg-warningTint px-3"
+            >
+              {pushCount > 0 ? `Dev · ${pushCount}` : "Dev"}
+            </Text>
           </Touchable>
         ) : (
           <View className="mt-3 items-end gap-1">

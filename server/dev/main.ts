@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
@@ -35,6 +35,7 @@ if (options.temporary) {
 if (options.reset || options.temporary) {
   await dropDatabase(config.DATABASE_URL);
 }
+await mkdir(config.MEDIA_DIRECTORY, { recursive: true });
 await createDatabaseIfMissing(config.DATABASE_URL);
 await migrateDatabase(config.DATABASE_URL);
 

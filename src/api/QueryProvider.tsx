@@ -18,7 +18,7 @@ onlineManager.setEventListener((setOnline) =>
 );
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener("change", (state) =>
-    setFocused(state === "active"),
+    setFocused(state !== "background"),
   );
   return () => subscription.remove();
 });

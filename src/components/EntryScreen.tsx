@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { useIsRightToLeft } from "@/i18n/language";
 import { useTheme } from "@/theme/ThemeProvider";
 import { KEYBOARD_CLEARANCE } from "@/theme/constants";
-import { HeaderFrame, NetcordMark, Screen, Text } from "./ui";
+import { HeaderBackground, HeaderFrame, NetcordMark, Screen, Text } from "./ui";
 
 const SLANT_HEIGHT = 52;
 const APP_NAME = "Netcord";
@@ -38,7 +38,7 @@ type Props = { hero: ReactNode; footer?: ReactNode; children: ReactNode };
 
 /** The layout of the screens before Home: a tall header with a slanted edge, which scrolls away. */
 export function EntryScreen({ hero, footer, children }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Screen footer={footer}>
       <KeyboardAwareScrollView
@@ -56,6 +56,10 @@ export function EntryScreen({ hero, footer, children }: Props): ReactNode {
           {children}
         </View>
       </KeyboardAwareScrollView>
+      {/* Keeps the status bar readable once the header has scrolled away. */}
+      <View className="absolute inset-x-0 top-0 overflow-hidden" style={{ height: top }}>
+        <HeaderBackground />
+      </View>
     </Screen>
   );
 }

@@ -21,6 +21,10 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
   function togglePicker(): void {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+    // The wheels report only a change, so the date that they open on would not count as chosen.
+    if (Platform.OS === "ios" && !value) {
+      onChange(pickerValue);
+    }
   }
 
   function handleChange(event: DateTimePickerEvent, date?: Date): void {
@@ -42,6 +46,7 @@ export function NativeDateTimeInput(props: DateTimeInputProps): ReactNode {
           value={parseISO(mode === "date" ? `${pickerValue}T12:00` : `2000-01-01T${pickerValue}`)}
           minimumDate={minDate ? parseISO(minDate) : undefined}
           maximumDate={maxDate ? parseISO(`${maxDate}T23:59`) : undefined}
+          startOnYearSelection={mode === "date" && !value}
           minuteInterval={5}
           locale={locale}
           themeVariant={colorScheme}

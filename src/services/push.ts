@@ -31,7 +31,10 @@ async function createChannels(): Promise<void> {
 export const pushService: PushService = {
   async registerDevice() {
     await createChannels();
-    const { granted } = await Notifications.requestPermissionsAsync();
+    // On Android even a request that cannot prompt pauses and resumes the app.
+    const status = await Notifications.getPermissionsAsync();
+    const shouldAsk = !status.granted && status.canAskAgain;
+    const { granted } = shouldAsk ? await Notifications.requestPermissionsAsync() : status;
     if (!granted) {
       return null;
     }

@@ -88,7 +88,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
       {...props}
       end={
         <Switch
-          aria-label={props.title}
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -5,9 +5,10 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/theme/ThemeProvider";
 import { IconButton } from "./Button";
@@ -17,6 +18,8 @@ import { ListRow } from "./ListRow";
 import { Text } from "./Text";
 
 const MAX_HEIGHT_RATIO = 0.9;
+
+const styles = StyleSheet.create({ container: { pointerEvents: "box-none" } });
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +36,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={style} className="pointer-events-none rounded-t-[28px] bg-background" />;
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function Container({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
 }
 
 function Handle(): ReactNode {
@@ -58,6 +70,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }: Props): Reac
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -77,6 +90,13 @@ export function Sheet({ isOpen, onClose, title, isTall, children }: Props): Reac
     };
   }, [isOpen]);
 
+  // A link or a notification opens its screen under the sheet.
+  useEffect(() => {
+    if (isOpen) {
+      return navigation.addListener("blur", () => closeSheet());
+    }
+  }, [isOpen, navigation]);
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -89,6 +109,7 @@ export function Sheet({ isOpen, onClose, title, isTall, children }: Props): Reac
       snapPoints={isTall ? [maxHeight] : undefined}
       maxDynamicContentSize={maxHeight}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: colors.background }}

@@ -23,7 +23,9 @@ function BrandedPage({ children }: { children: ReactNode }): ReactNode {
 export function LaunchScreen(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const spinner = <ActivityIndicator aria-label={t("common.loading")} color={colors.onHeader} />;
+  const spinner = (
+    <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.onHeader} />
+  );
   return (
     <BrandedPage>
       <QueryContent query={useAccountQuery()} skeleton={spinner}>
