@@ -540,6 +540,7 @@ ALTER TABLE "tournament_matches" ADD CONSTRAINT "tournament_matches_tournament_i
 ALTER TABLE "tournament_matches" ADD CONSTRAINT "tournament_matches_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_search_name_id_index" ON "users" USING btree ("search_name","id");--> statement-breakpoint
 CREATE INDEX "awards_user_id_club_id_month_index" ON "awards" USING btree ("user_id","club_id","month");--> statement-breakpoint
 CREATE INDEX "cards_owner_id_club_id_index" ON "cards" USING btree ("owner_id","club_id");--> statement-breakpoint
 CREATE INDEX "trades_from_id_club_id_index" ON "trades" USING btree ("from_id","club_id");--> statement-breakpoint

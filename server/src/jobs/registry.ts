@@ -5,6 +5,7 @@ import { giveMonthlyAwards } from "../modules/awards/dueWork.ts";
 import { issueMonthlyCards } from "../modules/cards/dueWork.ts";
 import { notifyMessageJob } from "../modules/chat/jobs.ts";
 import { suggestOpenGames, sendGameReminders } from "../modules/games/dueWork.ts";
+import { announceGamesJob } from "../modules/games/jobs.ts";
 import { chargeEndedGames, sendMondayReminders } from "../modules/ledger/dueWork.ts";
 import { deleteUnattachedMedia, deleteInterruptedUploads } from "../modules/media/dueWork.ts";
 import { deleteMediaFilesJob } from "../modules/media/jobs.ts";
@@ -19,6 +20,7 @@ import type { Job } from "./job.ts";
 export const jobs: Job[] = [
   sendSignInCodeJob,
   notifyMessageJob,
+  announceGamesJob,
   deleteMediaFilesJob,
   sendPushJob,
 ];

@@ -1,6 +1,4 @@
 import { messageFrameHandler } from "../modules/chat/frames.ts";
 import type { FrameHandler } from "./frame.ts";
 
-export const frameHandlers: FrameHandler[] = [
-  messageFrameHandler,
-];
+export const frameHandlers: FrameHandler[] = [messageFrameHandler];
