@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { getFirstName, joinWithDots } from "@/lib/text";
+import { getFirstName, isolateName, joinWithDots } from "@/lib/text";
 import { getSideUserIds, listPlayers, listRounds } from "./matches";
 import {
   hasPairEntrants,
@@ -14,7 +14,9 @@ const GROUP_LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 
 /** Returns "Maya Levi" for a single player and "Maya / Omar" for a pair. */
 export function formatEntrantName(players: Player[]): string {
-  return players.map(({ name }) => (players.length === 1 ? name : getFirstName(name))).join(" / ");
+  return players
+    .map(({ name }) => isolateName(players.length === 1 ? name : getFirstName(name)))
+    .join(" / ");
 }
 
 /** Returns A to Z, then A2 to Z2 and so on. */

@@ -46,19 +46,21 @@ export function AwardCard({ standing: { category, value, winners }, isFinal }: P
         <View className="self-start">
           <Medal icon={AWARD_ICONS[category]} palette={palette} />
         </View>
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="heading" style={{ color: ON_PALETTE_COLOR }}>
-            {t(`awards.categories.${category}`)}
-          </Text>
-          <Text variant="caption" style={{ color: ON_PALETTE_MUTED_COLOR }}>
-            {t(`awards.measures.${category}`)}
-          </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <View className="grow basis-[124px] gap-0.5">
+            <Text role="heading" variant="heading" style={{ color: ON_PALETTE_COLOR }}>
+              {t(`awards.categories.${category}`)}
+            </Text>
+            <Text variant="caption" style={{ color: ON_PALETTE_MUTED_COLOR }}>
+              {t(`awards.measures.${category}`)}
+            </Text>
+          </View>
+          {value !== null && (
+            <Text variant="hero" isNumeric style={{ color: palette.highlight }}>
+              {category === "most_wins" ? value : formatSignedNumber(value)}
+            </Text>
+          )}
         </View>
-        {value !== null && (
-          <Text variant="hero" isNumeric style={{ color: palette.highlight }}>
-            {category === "most_wins" ? value : formatSignedNumber(value)}
-          </Text>
-        )}
       </View>
       {winners.map((winner) => (
         <ListRow

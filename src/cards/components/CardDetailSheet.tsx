@@ -1,15 +1,24 @@
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { FormStrip } from "@/components/FormStrip";
 import { Button, ListCard, ListRow, Sheet, Text, type SheetProps } from "@/components/ui";
 import { formatLevel } from "@/lib/text";
 import { useAccount, useClub } from "@/session";
-import { PlayerCard } from "./PlayerCard";
+import { CARD_HEIGHT_RATIO, PlayerCard } from "./PlayerCard";
 
-const CARD_WIDTH = 200;
+const MIN_CARD_WIDTH = 130;
+const MAX_CARD_WIDTH = 200;
+/** The height of the backdrop and of everything in the sheet but the card. */
+const RESERVED_HEIGHT = 460;
+
+/** Shrinks the card on a short screen, so that the trade button needs no scrolling. */
+function useCardWidth(): number {
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  return Math.min(Math.max(availableHeight / CARD_HEIGHT_RATIO, MIN_CARD_WIDTH), MAX_CARD_WIDTH);
+}
 
 function Statistic({ label, value }: { label: string; value: string | number }): ReactNode {
   return (
@@ -29,6 +38,7 @@ type Props = SheetProps & { card: Schemas["Card"]; canTrade: boolean };
 export function CardDetailSheet({ card, canTrade, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const club = useClub();
+  const cardWidth = useCardWidth();
   const isOwn = useAccount().user.id === card.ownerId;
   const tradeQuery = isOwn ? `cardId=${card.id}` : `cardId=${card.id}&userId=${card.ownerId}`;
 
@@ -40,7 +50,7 @@ export function CardDetailSheet({ card, canTrade, ...sheet }: Props): ReactNode 
   return (
     <Sheet {...sheet} title={card.subject.name}>
       <View className="items-center py-1">
-        <PlayerCard card={card} width={CARD_WIDTH} />
+        <PlayerCard card={card} width={cardWidth} />
       </View>
       <ListCard>
         <View className="flex-row px-2 py-3">

@@ -77,7 +77,7 @@ export function GameCard({ game }: Props): ReactNode {
     <Card role="article" className="gap-3">
       <Touchable onPress={() => router.push(`/${game.clubId}/game/${game.id}`)} className="gap-3">
         <View>
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 pb-0.5">
             <Text variant="heading" weight="bold" isNumeric>
               {joinWithDots(
                 isDayShown && formatDay(game.startsAt),
@@ -107,17 +107,17 @@ export function AwaitingResultCard({ game }: Props): ReactNode {
   const sideA = formatSideNames(game.signups, "A");
   const sideB = formatSideNames(game.signups, "B");
   return (
-    <Card role="article" className="flex-row items-center gap-3">
+    <Card role="article" className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <Touchable
         onPress={() => router.push(`/${game.clubId}/game/${game.id}`)}
-        className="min-h-11 flex-1 justify-center"
+        className="min-h-11 grow-[99] basis-[150px] justify-center"
       >
         <Text weight="semibold">{formatDayAndTime(game.startsAt)}</Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
           {t("games.matchup", { sideA, sideB })}
         </Text>
       </Touchable>
-      <GameActionButton game={game} actions={actions} size="small" className="max-w-[50%]" />
+      <GameActionButton game={game} actions={actions} size="small" className="grow" />
     </Card>
   );
 }

@@ -94,13 +94,13 @@ export function PairRecordRow(props: Props): ReactNode {
       <Touchable
         aria-label={t("players.recordLabel", { name, winCount, lossCount })}
         onPress={sheet.open}
-        className="min-h-14 flex-row items-center gap-3 px-4 py-2.5"
+        className="min-h-14 flex-row items-center gap-2 px-4 py-2.5"
       >
         <Avatar player={record} size={36} />
         <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
           {name}
         </Text>
-        <View className={clsx("h-1.5 w-1/4 gap-0.5", leftToRightClass)}>
+        <View className={clsx("h-1.5 w-1/5 gap-0.5", leftToRightClass)}>
           {winCount > 0 && <View className="rounded-full bg-winFill" style={{ flex: winCount }} />}
           {lossCount > 0 && (
             <View className="rounded-full bg-lossFill" style={{ flex: lossCount }} />

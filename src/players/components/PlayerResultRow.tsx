@@ -29,21 +29,23 @@ export function PlayerResultRow({ result, onBeforeOpen }: Props): ReactNode {
     <Touchable onPress={openResult} className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
       <OutcomeMark outcome={score.winnerSide === side ? "win" : "loss"} isLarge />
       <View className="flex-1">
-        <Text variant="small" weight="semibold" numberOfLines={2}>
-          {t("players.against", { name: names })}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinWithDots(
-            formatDay(result.startsAt),
-            partner && t("players.with", { name: getFirstName(partner.name) }),
-          )}
-        </Text>
-      </View>
-      <View className="max-w-[45%]">
-        <Text variant="small" weight="semibold" align="end" isNumeric>
-          {formatScore(t, score, side)}
-        </Text>
-        <RatingDelta value={result.ratingChange} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="small" weight="semibold" numberOfLines={2} className="shrink">
+            {t("players.against", { name: names })}
+          </Text>
+          <Text variant="small" weight="semibold" isNumeric className="shrink">
+            {formatScore(t, score, side)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" color="muted" numberOfLines={2} className="flex-1">
+            {joinWithDots(
+              formatDay(result.startsAt),
+              partner && t("players.with", { name: getFirstName(partner.name) }),
+            )}
+          </Text>
+          <RatingDelta value={result.ratingChange} />
+        </View>
       </View>
     </Touchable>
   );

@@ -88,6 +88,8 @@ export function PlayerScreen({ userId }: { userId: string }): ReactNode {
       }
     >
       <ScrollBody onRefresh={query.refetch}>
+        {/* Starts at the header's edge and scrolls over it, so no text lands on the gradient. */}
+        <View className="absolute inset-x-0 bottom-0 top-12 bg-background" />
         <QueryContent query={query} skeleton={<CardsSkeleton />}>
           {(profile) => (
             <>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schemas } from "@/api/types";
-import { Button, Card, Sheet, Text, useSheet } from "@/components/ui";
+import { Card, Sheet, Text, Touchable, useSheet } from "@/components/ui";
 import { SIDES } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
 import { useCoinFormats } from "../format";
@@ -49,14 +49,15 @@ function SideOdds({ odds, side, onPress }: SideOddsProps): ReactNode {
     );
   }
   return (
-    <Button
-      label={label}
-      accessibilityLabel={t("predictions.predictSide", { label })}
-      variant="secondary"
-      size="small"
-      className="flex-1"
+    <Touchable
+      aria-label={t("predictions.predictSide", { label })}
       onPress={onPress}
-    />
+      className="min-h-11 flex-1 justify-center rounded-button bg-tint p-1"
+    >
+      <Text variant="small" weight="semibold" color="link" align="center">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

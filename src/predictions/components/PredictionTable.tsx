@@ -60,7 +60,7 @@ function PredictorRow({ predictor }: { predictor: Predictor }): ReactNode {
       <Rank predictor={predictor} />
       <Avatar player={predictor} size={36} />
       <View className="flex-1">
-        <Text variant="small" weight="semibold" numberOfLines={1}>
+        <Text variant="small" weight="semibold" numberOfLines={2}>
           {predictor.name}
         </Text>
         {total > 0 && (

@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Avatar, Text, Touchable } from "@/components/ui";
 import { FormStrip } from "@/components/FormStrip";
+import { isolateName } from "@/lib/text";
 import { RatingDelta } from "@/results";
 import { useClub } from "@/session";
 
@@ -41,7 +42,7 @@ export function RankingRow({ row, isViewer }: Props): ReactNode {
       <Avatar player={row} size={34} />
       <View className="flex-1">
         <Text variant="small" weight="semibold" numberOfLines={1}>
-          {row.name}
+          {isolateName(row.name)}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text variant="caption" color="muted">

@@ -13,7 +13,7 @@ import { PreviewCard } from "./PreviewCard";
 import { CellKeypad, ScoreOptions, WinnerChoice } from "./ScoreControls";
 import { ScoreGrid } from "./ScoreGrid";
 
-/** On a shorter screen the preview goes below the keypad, so that no key needs scrolling. */
+/** A shorter screen omits the date and has the preview below the keypad, so that no key needs scrolling. */
 const MIN_TALL_SCREEN_HEIGHT = 760;
 
 export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): ReactNode {
@@ -41,9 +41,11 @@ export function ResultEditor({ game, form }: { game: Game; form: ResultForm }): 
       }
     >
       <ScrollBody>
-        <Text variant="caption" color="muted">
-          {joinWithDots(formatDayAndTime(game.startsAt), game.court.name)}
-        </Text>
+        {isTallScreen && (
+          <Text variant="caption" color="muted">
+            {joinWithDots(formatDayAndTime(game.startsAt), game.court.name)}
+          </Text>
+        )}
         {hasSets && (
           <ScoreGrid
             game={game}

@@ -175,6 +175,8 @@ export function ResultScreen({ gameId }: { gameId: string }): ReactNode {
       footer={game?.allowedActions.includes("correct_result") && <ManagerActions game={game} />}
     >
       <ScrollBody onRefresh={query.refetch}>
+        {/* Starts at the header's edge and scrolls over it, so no text lands on the gradient. */}
+        <View className="absolute inset-x-0 bottom-0 top-12 bg-background" />
         <QueryContent query={query} skeleton={<CardsSkeleton cardCount={2} />}>
           {(detail) => <ResultBody detail={detail} />}
         </QueryContent>

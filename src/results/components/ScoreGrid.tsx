@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Avatar, Card, Icon, Text, Touchable } from "@/components/ui";
+import { useIsRightToLeft } from "@/i18n/language";
 import { SIDES, formatSideNames } from "@/lib/score";
 import { getFirstName, joinWithDots } from "@/lib/text";
 import { useClub } from "@/session";
@@ -14,7 +15,7 @@ const MAX_CELL_SIZE = 56;
 const MIN_CELL_SIZE = 38;
 /** A smaller cell has room for neither the name of its set nor large digits. */
 const REGULAR_CELL_SIZE = 48;
-const CELL_GAP = 6;
+const CELL_GAP = 5;
 /** The screen's and the card's padding on both sides. */
 const HORIZONTAL_PADDING = 74;
 const NAME_COLUMN_WIDTH = 96;
@@ -75,7 +76,7 @@ function ScoreCell({ game, set, cell, size, cursor, onSelectCell }: CellProps): 
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
-      hitSlop={CELL_GAP / 2}
+      hitSlop={3}
       onPress={() => onSelectCell(cell)}
     >
       {content}
@@ -100,6 +101,16 @@ function SidePlayers({ game, side }: { game: Game; side: Side }): ReactNode {
   );
 }
 
+/** Sets run from the left in every language, as in a written score. */
+function SetColumns({ children }: { children: ReactNode }): ReactNode {
+  const directionClass = useIsRightToLeft() ? "flex-row-reverse" : "flex-row";
+  return (
+    <View className={directionClass} style={{ gap: CELL_GAP }}>
+      {children}
+    </View>
+  );
+}
+
 /** A row per side and a column per set. */
 export function ScoreGrid(props: Props): ReactNode {
   const { game, sets, winnerSide } = props;
@@ -110,24 +121,27 @@ export function ScoreGrid(props: Props): ReactNode {
     Math.max(availableWidth / sets.length - CELL_GAP, MIN_CELL_SIZE),
     MAX_CELL_SIZE,
   );
+  const isCompact = size < REGULAR_CELL_SIZE;
   return (
     <Card className="gap-2.5">
       {sets.length > 0 && (
-        <View aria-hidden className="flex-row justify-end" style={{ gap: CELL_GAP }}>
-          {sets.map((set, setIndex) => (
-            <Text
-              key={setIndex}
-              variant="tiny"
-              weight="medium"
-              color="muted"
-              align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={{ width: size }}
-            >
-              {size < REGULAR_CELL_SIZE ? setIndex + 1 : formatSetName(t, sport, set, setIndex)}
-            </Text>
-          ))}
+        <View aria-hidden className="items-end">
+          <SetColumns>
+            {sets.map((set, setIndex) => (
+              <Text
+                key={setIndex}
+                variant="tiny"
+                weight="medium"
+                color="muted"
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={{ width: size }}
+              >
+                {isCompact ? setIndex + 1 : formatSetName(t, sport, set, setIndex)}
+              </Text>
+            ))}
+          </SetColumns>
         </View>
       )}
       {SIDES.map((side) => (
@@ -140,10 +154,18 @@ export function ScoreGrid(props: Props): ReactNode {
           style={{ gap: CELL_GAP }}
         >
           <SidePlayers game={game} side={side} />
-          {side === winnerSide && <Icon name="trophy" size={16} color="link" />}
-          {sets.map((set, setIndex) => (
-            <ScoreCell key={setIndex} {...props} set={set} cell={{ setIndex, side }} size={size} />
-          ))}
+          {side === winnerSide && !isCompact && <Icon name="trophy" size={16} color="link" />}
+          <SetColumns>
+            {sets.map((set, setIndex) => (
+              <ScoreCell
+                key={setIndex}
+                {...props}
+                set={set}
+                cell={{ setIndex, side }}
+                size={size}
+              />
+            ))}
+          </SetColumns>
         </View>
       ))}
     </Card>

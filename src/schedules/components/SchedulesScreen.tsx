@@ -18,7 +18,6 @@ import {
 } from "@/components/ui";
 import { describeGame } from "@/games";
 import { useFormatMoney } from "@/ledger";
-import { joinWithDots } from "@/lib/text";
 import { useClub, useDates } from "@/session";
 import { getWeekdayDate } from "../weekdays";
 
@@ -29,7 +28,7 @@ function ScheduleCard({ schedule }: { schedule: Schemas["Schedule"] }): ReactNod
   const formatMoney = useFormatMoney();
   const weekday = formatDate(getWeekdayDate(schedule.weekday), { weekday: "long" });
   const fee = schedule.feeAmount !== null && formatMoney(schedule.feeAmount);
-  const until = formatDate(schedule.until, { dateStyle: "medium" });
+  const until = formatDate(schedule.until, { day: "numeric", month: "short", year: "numeric" });
   return (
     <Touchable onPress={() => router.push(`/${clubId}/edit-schedule/${schedule.id}`)}>
       <Card className="gap-3">
@@ -40,13 +39,14 @@ function ScheduleCard({ schedule }: { schedule: Schemas["Schedule"] }): ReactNod
           <View className="flex-1">
             <Text variant="heading">{t("games.everyWeek", { weekday, time: schedule.time })}</Text>
             <Text variant="caption" color="muted">
-              {joinWithDots(describeGame(t, schedule), fee)}
+              {describeGame(t, schedule)}
             </Text>
           </View>
           <Icon name="chevron-forward" size={18} color="muted" />
         </View>
         <View className="flex-row flex-wrap gap-1.5">
           <Badge label={t("schedules.upcomingCount", { count: schedule.upcomingGameCount })} />
+          {fee && <Badge tone="neutral" label={fee} />}
           <Badge tone="neutral" label={t("schedules.until", { date: until })} />
         </View>
       </Card>

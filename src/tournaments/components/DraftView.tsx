@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, Section } from "@/components/ui";
-import { joinWithDots } from "@/lib/text";
+import { isolateName, joinWithDots } from "@/lib/text";
 import { useDates } from "@/session";
 import { formatEntrantCount } from "../labels";
 import type { Tournament } from "../types";
@@ -33,7 +33,7 @@ export function DraftView({ tournament }: { tournament: Tournament }): ReactNode
         />
         <ListRow
           icon="location-outline"
-          title={joinWithDots(...tournament.courts.map(({ name }) => name))}
+          title={joinWithDots(...tournament.courts.map(({ name }) => isolateName(name)))}
         />
         <ListRow
           icon="shuffle"

@@ -48,7 +48,7 @@ function NextMatchCard({
   const { formatDayAndTime } = useDates();
   return (
     <Touchable onPress={() => onPressMatch(match)}>
-      <Card className="flex-row items-center gap-3">
+      <Card className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
           <Text variant="caption" weight="semibold" color="link">
             {joinWithDots(t("tournaments.nextMatch"), formatStage(t, tournament, match))}
@@ -60,7 +60,7 @@ function NextMatchCard({
             {formatPairing(t, tournament, match)}
           </Text>
         </View>
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-accent">
+        <View className="h-9 w-9 items-center justify-center rounded-full bg-accent">
           <Icon
             name={
               match.allowedActions.includes("enter_score") ? "create-outline" : "chevron-forward"

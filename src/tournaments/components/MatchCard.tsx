@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text, Touchable } from "@/components/ui";
+import { useIsRightToLeft } from "@/i18n/language";
 import { SIDES, formatScore } from "@/lib/score";
 import { isolateLeftToRight, joinWithDots } from "@/lib/text";
 import { formatTime, getDatePart } from "@/lib/wallClock";
@@ -39,22 +40,26 @@ function SideRow({ tournament, match, side }: MatchProps & { side: Side }): Reac
   const isViewer = userIds.includes(useAccount().user.id);
   const isWinner = match.winnerSide === side;
   const isMuted = userIds.length === 0 || (match.winnerSide !== null && !isWinner);
+  // Sets run from the left in every language, as in a written score.
+  const directionClass = useIsRightToLeft() ? "flex-row-reverse" : "flex-row";
   const textStyle = {
     variant: "small",
     weight: isWinner ? "semibold" : "regular",
     color: isMuted ? "muted" : "foreground",
   } as const;
   return (
-    <View className={clsx("flex-1 flex-row items-center gap-0.5 pe-2 ps-3", isViewer && "bg-tint")}>
+    <View className={clsx("flex-1 flex-row items-center gap-1 pe-2.5 ps-3", isViewer && "bg-tint")}>
       {isWinner && <View className="absolute inset-y-0 start-0 w-[3px] bg-link" />}
       <Text {...textStyle} numberOfLines={1} className="flex-1">
         {formatSide(t, tournament, match, side)}
       </Text>
-      {listSideScores(match, side).map((score, setIndex) => (
-        <Text key={setIndex} {...textStyle} align="center" isNumeric className="min-w-[18px]">
-          {score}
-        </Text>
-      ))}
+      <View className={clsx("gap-0.5", directionClass)}>
+        {listSideScores(match, side).map((score, setIndex) => (
+          <Text key={setIndex} {...textStyle} align="center" isNumeric className="min-w-[18px]">
+            {score}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

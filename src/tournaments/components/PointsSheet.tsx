@@ -6,6 +6,7 @@ import { requestApi } from "@/api/client";
 import { useApiMutation } from "@/api/hooks";
 import type { Schemas } from "@/api/types";
 import { Button, Chip, Field, Sheet, Text, Touchable } from "@/components/ui";
+import { useIsRightToLeft } from "@/i18n/language";
 import { playSelectionHaptic, playSuccessHaptic } from "@/lib/haptics";
 import { SIDES } from "@/lib/score";
 import { SCREEN_PADDING } from "@/theme/constants";
@@ -16,12 +17,14 @@ import type { MatchSheetProps } from "../useMatchActions";
 import { AvatarStack } from "./AvatarStack";
 
 const MIN_CELL_WIDTH = 54;
+const CELL_PADDING = 3;
 
 /** Divides the sheet's width into equal columns that each fit a two-digit chip. */
 function useCellWidth(): number {
   const { width, fontScale } = useWindowDimensions();
-  const gridWidth = width - 2 * SCREEN_PADDING;
-  return gridWidth / Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.max(fontScale, 1)));
+  const gridWidth = width - 2 * (SCREEN_PADDING - CELL_PADDING);
+  const columnCount = Math.floor(gridWidth / (MIN_CELL_WIDTH * Math.max(fontScale, 1)));
+  return Math.floor(gridWidth / columnCount);
 }
 
 type FormProps = { tournament: Tournament; match: Match; onSaved(): void };
@@ -31,6 +34,8 @@ function PointsForm({ tournament, match, onSaved }: FormProps): ReactNode {
   const { t } = useTranslation();
   const total = tournament.pointsPerMatch ?? 0;
   const cellWidth = useCellWidth();
+  // Numbers run from the left in every language.
+  const directionClass = useIsRightToLeft() ? "flex-row-reverse" : "flex-row";
   const [points, setPoints] = useState(match.points);
   const [activeSide, setActiveSide] = useState<Side>("A");
   const mutation = useApiMutation({
@@ -62,11 +67,11 @@ function PointsForm({ tournament, match, onSaved }: FormProps): ReactNode {
             aria-selected={side === activeSide}
             onPress={() => setActiveSide(side)}
             className={clsx(
-              "flex-1 items-center gap-1 rounded-card border-2 bg-card p-3",
+              "flex-1 items-center rounded-card border-2 bg-card px-3 py-2",
               side === activeSide ? "border-link" : "border-border",
             )}
           >
-            <AvatarStack players={listPlayers(tournament, getSideUserIds(match, side))} />
+            <AvatarStack players={listPlayers(tournament, getSideUserIds(match, side))} size={28} />
             <Text variant="small" weight="medium" numberOfLines={1} className="max-w-full">
               {formatSide(t, tournament, match, side)}
             </Text>
@@ -82,9 +87,13 @@ function PointsForm({ tournament, match, onSaved }: FormProps): ReactNode {
         })}
         hint={t("tournaments.points.hint", { total })}
       >
-        <View role="radiogroup" className="-m-[3px] flex-row flex-wrap">
+        <View
+          role="radiogroup"
+          className={clsx("flex-wrap", directionClass)}
+          style={{ margin: -CELL_PADDING }}
+        >
           {Array.from({ length: total + 1 }, (_, pointCount) => (
-            <View key={pointCount} className="p-[3px]" style={{ width: cellWidth }}>
+            <View key={pointCount} style={{ width: cellWidth, padding: CELL_PADDING }}>
               <Chip
                 role="radio"
                 label={String(pointCount)}

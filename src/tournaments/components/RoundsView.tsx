@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton, ListCard, ListRow, Text } from "@/components/ui";
-import { joinWithDots } from "@/lib/text";
+import { isolateName, joinWithDots } from "@/lib/text";
 import { findCurrentRoundIndex, hasPlayer, listRounds } from "../matches";
 import type { MatchViewProps } from "../types";
 import { MatchCard } from "./MatchCard";
@@ -18,7 +18,7 @@ export function RoundsView({ tournament, onPressMatch }: MatchViewProps): ReactN
   const isPaired = matches.every(({ sideA }) => sideA !== null);
   const sitOutNames = tournament.players
     .filter(({ userId }) => !matches.some((match) => hasPlayer(match, userId)))
-    .map(({ name }) => name);
+    .map(({ name }) => isolateName(name));
 
   function showRound(index: number): void {
     setChosenIndex(index === currentIndex ? undefined : index);

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Icon, Text, Touchable, type IconName } from "@/components/ui";
-import { joinWithDots } from "@/lib/text";
 import { useDates } from "@/session";
 import { formatEntrantName, formatStructure } from "../labels";
 import type { TournamentSummary } from "../types";
@@ -12,15 +11,16 @@ import { StatusBadge } from "./StatusBadge";
 type Props = { tournament: TournamentSummary };
 
 /** The one fact that matters most to the viewer in the tournament's current state. */
-function useHighlight(tournament: TournamentSummary): { icon: IconName; text: string } {
+function useHighlight(tournament: TournamentSummary): {
+  icon: IconName;
+  text: string;
+  day?: string;
+} {
   const { t } = useTranslation();
   const { formatDayAndTime, formatDay } = useDates();
   const { champions, viewerNextMatch, startsAt } = tournament;
   if (champions.length > 0) {
-    return {
-      icon: "trophy",
-      text: joinWithDots(formatEntrantName(champions), formatDay(startsAt)),
-    };
+    return { icon: "trophy", text: formatEntrantName(champions), day: formatDay(startsAt) };
   }
   if (viewerNextMatch) {
     const time = formatDayAndTime(viewerNextMatch.startsAt);
@@ -47,20 +47,27 @@ export function TournamentCard({ tournament }: Props): ReactNode {
             <Icon name="trophy-outline" size={22} color="onPrimary" />
           </View>
           <View className="flex-1">
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={2}>
               {tournament.name}
             </Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {formatStructure(t, tournament)}
-            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-0.5">
+              <Text variant="caption" color="muted">
+                {formatStructure(t, tournament)}
+              </Text>
+              <StatusBadge status={tournament.status} />
+            </View>
           </View>
-          <StatusBadge status={tournament.status} />
         </View>
         <View className="flex-row items-center gap-2 rounded-chip bg-tint px-3 py-2">
           <Icon name={highlight.icon} size={15} color="link" />
           <Text variant="caption" weight="semibold" color="link" className="flex-1">
             {highlight.text}
           </Text>
+          {!!highlight.day && (
+            <Text variant="caption" color="link">
+              {highlight.day}
+            </Text>
+          )}
         </View>
       </Card>
     </Touchable>

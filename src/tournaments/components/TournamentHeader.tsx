@@ -34,7 +34,7 @@ export function TournamentHeader({ tournament, children }: Props): ReactNode {
     <>
       <Header actions={actions}>
         <View className="-mt-1 gap-0.5">
-          <View className="flex-row items-center gap-2.5">
+          <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-0.5">
             <Text
               role="heading"
               variant="title"
