@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { requestApi } from "@/api/client";
 import { getPageItems, useApiMutation, useApiPages, type ApiPages } from "@/api/hooks";
 import type { RequestBody, Schemas } from "@/api/types";
-import { getFirstName } from "@/lib/text";
+import { getFirstName, isolateName } from "@/lib/text";
 import { useAccount, useClub, useDates } from "@/session";
 import type { Conversation } from "./types";
 
@@ -61,12 +61,12 @@ export function useConversationTitle(conversation: Conversation): string {
   const club = useClub();
   const { formatDayAndTime } = useDates();
   if (conversation.kind === "club") {
-    return club.name;
+    return isolateName(club.name);
   }
   if (conversation.game) {
     return t("chat.gameTitle", { time: formatDayAndTime(conversation.game.startsAt) });
   }
-  const firstNames = conversation.otherPlayers.map(({ name }) => getFirstName(name));
+  const firstNames = conversation.otherPlayers.map(({ name }) => isolateName(getFirstName(name)));
   return findDirectRecipient(conversation)?.name ?? firstNames.join(", ");
 }
 

@@ -31,13 +31,13 @@ export function SettingsSection(): ReactNode {
         <ListRow
           icon="globe-outline"
           title={t("profile.language")}
-          value={LANGUAGE_NAMES[user.language]}
+          subtitle={LANGUAGE_NAMES[user.language]}
           onPress={languageSheet.open}
         />
         <ListRow
           icon="contrast-outline"
           title={t("account.appearance")}
-          value={t(`account.appearances.${appearance}`)}
+          subtitle={t(`account.appearances.${appearance}`)}
           onPress={appearanceSheet.open}
         />
         <ListRow

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { ApiError, getErrorMessage } from "@/api/errors";
 import { useApiMutation, useApiQuery } from "@/api/hooks";
 import { EntryScreen, Wordmark } from "@/components/EntryScreen";
@@ -13,6 +14,9 @@ import { LanguageSheet } from "./LanguageSheet";
 import { SignInIllustration } from "./SignInIllustration";
 
 type Method = "email" | "phone";
+
+/** On a shorter screen the illustration would push the form's button out of view. */
+const MIN_ILLUSTRATION_SCREEN_HEIGHT = 720;
 
 const INPUT_PROPS = {
   email: { icon: "mail-outline", keyboardType: "email-address", autoComplete: "email" },
@@ -46,6 +50,7 @@ function LanguageButton(): ReactNode {
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATION_SCREEN_HEIGHT;
   const [method, setMethod] = useState<Method>("email");
   const [inputs, setInputs] = useState({ email: "", phone: "" });
   const options = useApiQuery("account", "/auth/options", {});
@@ -66,9 +71,11 @@ export function SignInScreen(): ReactNode {
       hero={
         <>
           <Wordmark />
-          <Entrance index={1}>
-            <SignInIllustration />
-          </Entrance>
+          {hasRoomForIllustration && (
+            <Entrance index={1}>
+              <SignInIllustration />
+            </Entrance>
+          )}
         </>
       }
     >

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { buildMessage, buildMessagePage } from "@test/chatFactories";
+import { buildMessage, buildMessagePage, RECIPIENT, VIEWER } from "@test/chatFactories";
 import { mockApi, renderScreen } from "@test/renderScreen";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { requestRecordingPermissionsAsync } from "expo-audio";
@@ -45,6 +45,24 @@ it("clears the conversation's delivered notifications", async () => {
   await screen.findByText("Message 1");
 
   expect(services.push.clearNotifications).toHaveBeenCalledWith("conversation-1");
+});
+
+it("offers to delete an own proposal on a long press", async () => {
+  const proposal = {
+    format: "singles",
+    fromPlayers: [VIEWER],
+    toPlayers: [RECIPIENT],
+    options: [{ startsAt: "2027-01-12T09:30:00+01:00", isPast: false }],
+    durationMin: 90,
+    status: "pending",
+    allowedActions: [],
+  };
+  const overrides = { type: "proposal", sender: VIEWER, proposal, allowedActions: ["delete"] };
+  renderRoom(200, buildMessagePage([buildMessage(1, overrides)]));
+
+  fireEvent(await screen.findByText("Match proposal"), "longPress");
+
+  expect(await screen.findByRole("button", { name: "Delete" })).toBeOnTheScreen();
 });
 
 it("leads to the settings when microphone access is denied", async () => {

@@ -76,7 +76,11 @@ export function ConversationRow({ conversation, onLongPress }: Props): ReactNode
       <ConversationAvatar conversation={conversation} size={48} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-center gap-2">
-          <Text weight={hasUnread ? "bold" : "medium"} numberOfLines={1} className="flex-1">
+          <Text
+            weight={hasUnread ? "bold" : "medium"}
+            numberOfLines={conversation.game ? 2 : 1}
+            className="flex-1"
+          >
             {title}
           </Text>
           {message && (

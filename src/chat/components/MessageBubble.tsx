@@ -7,11 +7,11 @@ import { Icon, Text, Touchable } from "@/components/ui";
 import { joinWithDots } from "@/lib/text";
 import { showErrorToast } from "@/lib/toast";
 import { formatTime } from "@/lib/wallClock";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { ProposalCard } from "@/proposals";
 import { useUploadProgress } from "../queue/ChatQueueProvider";
 import { splitLinks } from "../room/links";
 import { useRoomControls } from "../room/RoomContext";
-import { getWritingDirection } from "../room/writingDirection";
 import type { DisplayedMessage } from "../types";
 import { MediaContent } from "./MediaContent";
 import { MessageSummary } from "./MessageSummary";
@@ -99,12 +99,17 @@ export function MessageBubble({ message, hasSenderName }: Props): ReactNode {
   const parts = { message, isOnPrimary };
   if (proposal) {
     return (
-      <View className="shrink gap-0.5">
+      <Touchable
+        role="article"
+        accessible={false}
+        onLongPress={() => showActions(message)}
+        className="shrink gap-0.5"
+      >
         <ProposalCard proposal={proposal} />
         <View className="flex-row px-2">
           <BubbleFooter message={message} isOnPrimary={false} />
         </View>
-      </View>
+      </Touchable>
     );
   }
   return (

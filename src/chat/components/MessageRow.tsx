@@ -53,8 +53,8 @@ function FailureNotice({ message }: { message: DisplayedMessage }): ReactNode {
   const queue = useSendQueue();
   const deleteMessage = useDeleteMessage();
   return (
-    <View className="max-w-[82%] items-end gap-2 self-end py-1.5">
-      <Text role="alert" variant="caption" color="loss" align="end">
+    <View className="items-end gap-2 py-1.5">
+      <Text role="alert" variant="caption" color="loss" align="end" className="max-w-[82%]">
         {message.failureReason}
       </Text>
       <View className="flex-row flex-wrap justify-end gap-2">

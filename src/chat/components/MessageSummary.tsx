@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text, type IconName } from "@/components/ui";
+import { getWritingDirection } from "@/lib/writingDirection";
 import type { ColorName } from "@/theme/createTheme";
-import { getWritingDirection } from "../room/writingDirection";
 import type { MessagePreview } from "../types";
 
 const ICON_NAMES: Record<MessagePreview["type"] | "deleted", IconName | null> = {

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Header, Icon, IconButton, Text, Touchable, useSheet } from "@/components/ui";
-import { formatLevel, joinWithDots } from "@/lib/text";
+import { formatLevel, isolateName, joinWithDots } from "@/lib/text";
+import { useIsNarrowScreen } from "@/lib/useIsNarrowScreen";
 import { useClub } from "@/session";
 import { findDirectRecipient, useConversationTitle } from "../hooks";
 import type { Conversation } from "../types";
@@ -20,8 +21,9 @@ function useConversationSubtitle(conversation: Conversation): string {
   if (conversation.kind === "club") {
     return t("chat.memberCount", { count: club.memberCount });
   }
-  const names = conversation.otherPlayers.map(({ name }) => name);
-  return joinWithDots(conversation.game?.courtName, names.join(", "));
+  const { game, otherPlayers } = conversation;
+  const names = otherPlayers.map(({ name }) => isolateName(name));
+  return joinWithDots(game && isolateName(game.courtName), names.join(", "));
 }
 
 export function RoomHeader({ conversation }: { conversation: Conversation }): ReactNode {
@@ -31,6 +33,7 @@ export function RoomHeader({ conversation }: { conversation: Conversation }): Re
   const title = useConversationTitle(conversation);
   const subtitle = useConversationSubtitle(conversation);
   const recipient = findDirectRecipient(conversation);
+  const isNarrowScreen = useIsNarrowScreen();
 
   const center = (
     <Touchable
@@ -38,10 +41,17 @@ export function RoomHeader({ conversation }: { conversation: Conversation }): Re
       onPress={sheet.open}
       className="min-h-11 flex-row items-center gap-3"
     >
-      <ConversationAvatar conversation={conversation} size={40} />
+      {!isNarrowScreen && <ConversationAvatar conversation={conversation} size={40} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" color="onHeader" numberOfLines={1} className="shrink">
+          <Text
+            variant="heading"
+            color="onHeader"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.85}
+            className="shrink"
+          >
             {title}
           </Text>
           {conversation.isMuted && (

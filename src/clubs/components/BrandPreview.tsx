@@ -39,7 +39,7 @@ function SampleGameCard({ hasLineup }: { hasLineup: boolean }): ReactNode {
           </Text>
           <Badge label={t("clubs.preview.fitsYou")} tone="accent" icon="flash" />
         </View>
-        <View className="min-h-11 max-w-[50%] justify-center rounded-button border border-primaryBorder bg-primary px-5">
+        <View className="min-h-11 max-w-[50%] justify-center rounded-button border border-primaryBorder bg-primary px-3">
           <Text variant="small" weight="semibold" color="onPrimary" numberOfLines={1}>
             {t("clubs.preview.signUp")}
           </Text>
@@ -86,7 +86,7 @@ export function BrandPreview({ club, colorScheme, isCompact }: Props): ReactNode
               <Icon name="notifications-outline" size={18} color="onHeader" />
             </View>
           </View>
-          <View className="p-2.5">
+          <View className="p-2">
             <SampleGameCard hasLineup={!isCompact} />
           </View>
           <TabBar tabs={tabs} />

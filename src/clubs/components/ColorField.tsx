@@ -29,7 +29,7 @@ export function ColorField({ club, name, onChange }: Props): ReactNode {
       <Touchable
         aria-label={`${label}: ${club[name]}`}
         onPress={() => setDraftColor(club[name])}
-        className="min-h-14 flex-1 flex-row items-center gap-2.5 rounded-button border border-border bg-card px-3 py-2"
+        className="min-h-14 grow basis-36 flex-row items-center gap-2.5 rounded-button border border-border bg-card px-3 py-2"
       >
         <View
           className="h-8 w-8 rounded-full border border-border"

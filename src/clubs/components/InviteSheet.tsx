@@ -118,7 +118,7 @@ export function InviteSheet(sheet: SheetProps): ReactNode {
           icon="link-outline"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="flex-auto"
           onPress={() => copyText(club.inviteUrl)}
         />
         <Button
@@ -126,7 +126,7 @@ export function InviteSheet(sheet: SheetProps): ReactNode {
           icon="share-outline"
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="flex-auto"
           onPress={() => shareText(message)}
         />
       </View>

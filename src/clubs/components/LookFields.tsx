@@ -40,7 +40,7 @@ export function LookFields({ form }: { form: UseFormReturn<ClubValues> }): React
           setValue("accentColor", brand.accentColor, AS_USER_EDIT);
         }}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {(["primaryColor", "accentColor"] as const).map((colorName) => (
           <ColorField
             key={colorName}

@@ -15,6 +15,7 @@ import {
 } from "@/components/ui";
 import { formatScore } from "@/lib/score";
 import { joinWithDots } from "@/lib/text";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { MediaThumbnail } from "@/media";
 import { useClub, useDates } from "@/session";
 import { useGameTitle } from "../hooks";
@@ -88,7 +89,11 @@ export function MomentCard({ moment, onOpenMedia, onOpenMenu }: Props): ReactNod
       >
         <MediaThumbnail media={media} />
       </Touchable>
-      {!!caption && <Text variant="small">{caption}</Text>}
+      {!!caption && (
+        <Text variant="small" style={{ writingDirection: getWritingDirection(caption) }}>
+          {caption}
+        </Text>
+      )}
       {game && <GameLink game={game} />}
     </Card>
   );

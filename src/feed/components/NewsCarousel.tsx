@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Icon, Stripes, Text, Touchable } from "@/components/ui";
 import { showErrorToast } from "@/lib/toast";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { useDates } from "@/session";
 import { useTheme } from "@/theme/ThemeProvider";
 
@@ -23,7 +24,13 @@ function ArticleCard({ article }: { article: Schemas["Article"] }): ReactNode {
       <Text variant="caption" weight="semibold" color="tabActive" numberOfLines={1}>
         {article.source}
       </Text>
-      <Text weight="semibold" color="onInverse" numberOfLines={3} className="grow">
+      <Text
+        weight="semibold"
+        color="onInverse"
+        numberOfLines={3}
+        className="grow"
+        style={{ writingDirection: getWritingDirection(article.title) }}
+      >
         {article.title}
       </Text>
       <View className="flex-row items-center justify-between gap-2">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Schemas } from "@/api/types";
 import { Avatar, ListRow, Text } from "@/components/ui";
+import { useIsNarrowScreen } from "@/lib/useIsNarrowScreen";
 import { BALANCE_COLORS, getBalanceStatus } from "../balanceStatus";
 import { useFormatMoney } from "../money";
 
@@ -8,11 +9,12 @@ type Props = { member: Schemas["MemberBalance"]; subtitle: string; onPress?(): v
 
 export function BalanceRow({ member, subtitle, onPress }: Props): ReactNode {
   const formatMoney = useFormatMoney();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ListRow
       title={member.name}
       subtitle={subtitle}
-      start={<Avatar player={member} />}
+      start={!isNarrowScreen && <Avatar player={member} />}
       end={
         <Text weight="bold" color={BALANCE_COLORS[getBalanceStatus(member.balance)]} isNumeric>
           {formatMoney(member.balance)}

@@ -24,13 +24,13 @@ export function EntryButtons({ userId }: { userId?: string }): ReactNode {
         label={t("ledger.addCharge")}
         variant="secondary"
         requiresConnection
-        className="flex-1"
+        className="flex-auto"
         onPress={() => openForm("charge")}
       />
       <Button
         label={t("ledger.recordPayment")}
         requiresConnection
-        className="flex-1"
+        className="flex-auto"
         onPress={() => openForm("payment")}
       />
     </View>

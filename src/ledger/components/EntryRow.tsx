@@ -6,6 +6,7 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Icon, ListRow, Text, type IconName } from "@/components/ui";
 import { joinWithDots } from "@/lib/text";
+import { useIsNarrowScreen } from "@/lib/useIsNarrowScreen";
 import { useDates } from "@/session";
 import type { ColorName } from "@/theme/createTheme";
 import { formatMoney, formatMoneyChange, useMoneyFormat } from "../money";
@@ -43,6 +44,7 @@ export function EntryRow({ entry, onPress }: { entry: Entry; onPress?(): void })
   const { t } = useTranslation();
   const { formatDate, today } = useDates();
   const format = useMoneyFormat();
+  const isNarrowScreen = useIsNarrowScreen();
   const isThisYear = entry.createdAt.slice(0, 4) === today.slice(0, 4);
   const year = isThisYear ? undefined : "numeric";
   return (
@@ -54,9 +56,11 @@ export function EntryRow({ entry, onPress }: { entry: Entry; onPress?(): void })
         entry.isReversed && t("ledger.entry.reversed"),
       )}
       start={
-        <View className="h-10 w-10 items-center justify-center rounded-full bg-tint">
-          <Icon name={ENTRY_ICONS[getEntryType(entry)]} color="link" />
-        </View>
+        !isNarrowScreen && (
+          <View className="h-10 w-10 items-center justify-center rounded-full bg-tint">
+            <Icon name={ENTRY_ICONS[getEntryType(entry)]} color="link" />
+          </View>
+        )
       }
       end={
         <View className="items-end">

@@ -8,6 +8,7 @@ import type { Schemas } from "@/api/types";
 import { Badge, Button, ListCard, ListRow, Sheet, Text, type SheetProps } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
 import { showSuccessToast } from "@/lib/toast";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { useClub, useDates } from "@/session";
 import { formatMoney, formatMoneyChange, useMoneyFormat } from "../money";
 import { getEntryColor, getEntryType } from "./EntryRow";
@@ -73,12 +74,14 @@ export function EntrySheet({ entry, ...sheet }: SheetProps & { entry: Entry }): 
         </Text>
         {entry.isReversed && <Badge tone="warning" label={t("ledger.entry.reversed")} />}
       </View>
-      {entry.note !== "" && <Text>{entry.note}</Text>}
+      {entry.note !== "" && (
+        <Text style={{ writingDirection: getWritingDirection(entry.note) }}>{entry.note}</Text>
+      )}
       <ListCard>
         {game && (
           <ListRow
             title={t("ledger.entry.game")}
-            value={formatDayAndTime(game.startsAt)}
+            subtitle={formatDayAndTime(game.startsAt)}
             onPress={() => openGame(game.id)}
           />
         )}

@@ -7,6 +7,7 @@ import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text, Touchable } from "@/components/ui";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { MEDIA_COLORS } from "@/theme/mediaColors";
 import type { DisplayMedia } from "../display";
 import { ZoomablePhoto } from "./ZoomablePhoto";
@@ -117,7 +118,13 @@ export function MediaViewer({ media, title, subtitle, caption, onClose }: Props)
           <ViewerContent media={media} onClose={onClose} />
         </View>
         {!!caption && (
-          <Text variant="small" color="onInverse" numberOfLines={4} className="px-5 py-4">
+          <Text
+            variant="small"
+            color="onInverse"
+            numberOfLines={4}
+            className="px-5 py-4"
+            style={{ writingDirection: getWritingDirection(caption) }}
+          >
             {caption}
           </Text>
         )}

@@ -8,6 +8,7 @@ import { Avatar, Badge, Button, Card, Text, Touchable } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
 import { joinWithDots } from "@/lib/text";
 import { showSuccessToast } from "@/lib/toast";
+import { getWritingDirection } from "@/lib/writingDirection";
 import { formatDuration, MediaThumbnail } from "@/media";
 import { useDates } from "@/session";
 
@@ -121,7 +122,11 @@ export function ReportCard({ report, onOpenMedia }: Props): ReactNode {
           </View>
         </View>
         {media && <MediaPreview media={media} onPress={onOpenMedia} />}
-        {!!text && <Text variant="small">{text}</Text>}
+        {!!text && (
+          <Text variant="small" style={{ writingDirection: getWritingDirection(text) }}>
+            {text}
+          </Text>
+        )}
       </View>
       <DecisionButtons key={report.id} reportId={report.id} />
     </Card>

@@ -1,11 +1,12 @@
 import clsx from "clsx";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type TextStyle } from "react-native";
 import type { Schemas } from "@/api/types";
 import { Icon, Text, Touchable } from "@/components/ui";
-import { joinWithDots } from "@/lib/text";
+import { isolateName, joinWithDots } from "@/lib/text";
 import { MILLISECONDS_PER_MINUTE, addWallClockMinutes } from "@/lib/wallClock";
+import { hasRightToLeftLetter } from "@/lib/writingDirection";
 import { useAccount, useClub, useDates } from "@/session";
 import { KIND_ICONS } from "../kinds";
 
@@ -13,6 +14,11 @@ import { KIND_ICONS } from "../kinds";
 function convertToClubTime(time: string, clubTime: string): string {
   const minuteCount = (Date.parse(time) - Date.parse(clubTime)) / MILLISECONDS_PER_MINUTE;
   return addWallClockMinutes(clubTime, Math.ceil(minuteCount));
+}
+
+/** A notification keeps the language it was sent in. A Hebrew one may start with a Latin name. */
+function getDirectionStyle(text: string): TextStyle | undefined {
+  return hasRightToLeftLetter(text) ? undefined : { writingDirection: "ltr" };
 }
 
 type Props = { notification: Schemas["InboxNotification"]; onPress(): void };
@@ -34,14 +40,20 @@ export function NotificationRow({ notification, onPress }: Props): ReactNode {
         <Icon name={KIND_ICONS[kind]} color={isRead ? "link" : "onPrimary"} />
       </View>
       <View className="flex-1 gap-0.5">
-        <Text weight={isRead ? "medium" : "semibold"}>{title}</Text>
-        <Text variant="small" color={isRead ? "muted" : "foreground"}>
+        <Text weight={isRead ? "medium" : "semibold"} style={getDirectionStyle(title)}>
+          {title}
+        </Text>
+        <Text
+          variant="small"
+          color={isRead ? "muted" : "foreground"}
+          style={getDirectionStyle(body)}
+        >
           {body}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" numberOfLines={1}>
           {joinWithDots(
             formatAge(convertToClubTime(createdAt, club.clubTime)),
-            isClubNameShown && clubName,
+            isClubNameShown && isolateName(clubName),
           )}
         </Text>
       </View>

@@ -28,14 +28,14 @@ export function PlanCard({ offer: { plan, price }, isSelected, onPress }: Props)
           size={24}
           color={isSelected ? "link" : "muted"}
         />
-        <Text variant="heading" className="flex-1">
-          {t(`subscriptions.${plan}.name`)}
-        </Text>
-        {price && (
-          <Text variant="small" weight="semibold" color="link" className="shrink">
-            {t("subscriptions.pricePerMonth", { price: isolateLeftToRight(price) })}
-          </Text>
-        )}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+          <Text variant="heading">{t(`subscriptions.${plan}.name`)}</Text>
+          {price && (
+            <Text variant="small" weight="semibold" color="link">
+              {t("subscriptions.pricePerMonth", { price: isolateLeftToRight(price) })}
+            </Text>
+          )}
+        </View>
       </View>
       {BENEFIT_KEYS.map((key) => (
         <View key={key} className="flex-row gap-3 ps-1">

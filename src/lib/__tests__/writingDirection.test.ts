@@ -1,4 +1,4 @@
-import { getWritingDirection } from "../room/writingDirection";
+import { getWritingDirection } from "../writingDirection";
 
 it.each([
   ["Rematch, יעל?", "ltr"],

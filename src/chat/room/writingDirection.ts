@@ -1,8 +1,0 @@
-const FIRST_LETTER = /\p{L}/u;
-const HEBREW_OR_ARABIC_LETTER = /[\u0590-\u08FF\uFB1D-\uFEFC]/;
-
-/** A message follows its own first letter, whatever the app's language, so punctuation stays put. */
-export function getWritingDirection(text: string): "ltr" | "rtl" {
-  const firstLetter = FIRST_LETTER.exec(text)?.[0] ?? "";
-  return HEBREW_OR_ARABIC_LETTER.test(firstLetter) ? "rtl" : "ltr";
-}
