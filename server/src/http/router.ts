@@ -70,7 +70,13 @@ function compareSpecificity(first: Route, second: Route): number {
 
 export function createRouter(context: Context, routes: Route[]): Router {
   const router = express.Router();
-  for (const route of routes.toSorted(compareSpecificity)) {
+  // Express tries the routes in order, and most requests are reads.
+  const sortedRoutes = routes.toSorted(
+    (first, second) =>
+      Number(second.method === "get") - Number(first.method === "get") ||
+      compareSpecificity(first, second),
+  );
+  for (const route of sortedRoutes) {
     const expressPath = route.path.replace(PATH_PARAMETER_PATTERN, ":$1");
     router[route.method](expressPath, createHandler(context, route));
   }

@@ -76,7 +76,12 @@ export const balances = pgTable(
     /** The club's calendar date of the last payment reminder. */
     remindedOn: date(),
   },
-  (table) => [primaryKey({ columns: [table.clubId, table.userId] })],
+  (table) => [
+    primaryKey({ columns: [table.clubId, table.userId] }),
+    index("balances_debtor_index")
+      .on(table.clubId)
+      .where(sql`${table.balance} < 0`),
+  ],
 );
 
 /** The row outlives a manager's reversal of the entry, so a waived fee is not charged again. */

@@ -1,3 +1,5 @@
+import { groupByKey } from "../../lib/collections.ts";
+
 export const INITIAL_RATING = 1500;
 const K_FACTOR = 32;
 
@@ -66,16 +68,15 @@ export function compareChanges(
   storedChanges: RatingChange[],
   replayedChanges: RatingChange[],
 ): { obsolete: RatingChange[]; updated: RatingChange[] } {
-  const getKey = ({ gameId, userId }: RatingChange): string => gameId + userId;
-  const unmatchedChanges = new Map(storedChanges.map((change) => [getKey(change), change]));
+  const unmatchedByGame = groupByKey(storedChanges, ({ gameId }) => gameId);
   const updated = [];
   for (const change of replayedChanges) {
-    const key = getKey(change);
-    const storedChange = unmatchedChanges.get(key);
-    unmatchedChanges.delete(key);
+    const unmatched = unmatchedByGame.get(change.gameId) ?? [];
+    const index = unmatched.findIndex(({ userId }) => userId === change.userId);
+    const [storedChange] = index >= 0 ? unmatched.splice(index, 1) : [];
     if (!storedChange || !isSameOutcome(storedChange, change)) {
       updated.push(change);
     }
   }
-  return { obsolete: [...unmatchedChanges.values()], updated };
+  return { obsolete: [...unmatchedByGame.values()].flat(), updated };
 }

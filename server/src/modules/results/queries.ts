@@ -17,7 +17,8 @@ const selectResultHistory = definePreparedQuery((database) =>
     .select({
       ratingChanges: sql<ResultDetail["ratingChanges"]>`(
         select coalesce(json_agg(
-          json_build_object('userId', user_id, 'before', before, 'after', after)), '[]')
+          json_build_object('userId', user_id, 'before', before, 'after', after)
+          order by is_win desc, user_id), '[]')
         from rating_changes where game_id = games.id)`,
       revisions: sql<RevisionRow[]>`(
         select coalesce(json_agg(json_build_object(
