@@ -8,6 +8,8 @@ import type { PickedMedia } from "./display";
 
 const MAX_PHOTO_PIXELS = 2048;
 const MAX_VIDEO_DURATION_SEC = 60;
+const MAX_VIDEO_SIZE_MB = 100;
+const BYTES_PER_MB = 1024 * 1024;
 
 export type MediaSource = "photoCamera" | "videoCamera" | "library";
 type Permission = "camera" | "microphone" | "library";
@@ -78,6 +80,10 @@ export function usePickMedia(): (source: MediaSource) => Promise<PickedMedia | n
       return null;
     }
     const asset = (await launchPicker(source)).assets?.[0];
+    if (asset?.type === "video" && (asset.fileSize ?? 0) > MAX_VIDEO_SIZE_MB * BYTES_PER_MB) {
+      showToast("error", t("errors.file_too_large", { limit: MAX_VIDEO_SIZE_MB }));
+      return null;
+    }
     const picked = asset ? await toPickedMedia(asset) : null;
     // The server checks this too, but only after an upload that can take minutes.
     const duration = Math.floor(picked?.durationSec ?? 0);

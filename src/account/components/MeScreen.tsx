@@ -17,7 +17,7 @@ import {
   Text,
 } from "@/components/ui";
 import { MyBalanceCard } from "@/ledger";
-import { formatLevel } from "@/lib/text";
+import { formatLevel, isolateName } from "@/lib/text";
 import { LeaveClubRow } from "@/members";
 import { PlayerSummary } from "@/players";
 import { useAccount, useClub } from "@/session";
@@ -61,7 +61,7 @@ function ClubSection(): ReactNode {
   const { t } = useTranslation();
   const club = useClub();
   return (
-    <Section label={club.name}>
+    <Section label={isolateName(club.name)}>
       <ListCard>
         {club.role === "manager" && (
           <ListRow

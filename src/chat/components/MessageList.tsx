@@ -67,7 +67,7 @@ export function MessageList({ listRef, conversationId, rows, olderCursor }: Prop
       <View className="absolute top-2 self-center">
         {olderPage.isPending && (
           <View className="rounded-full border border-border bg-card p-2">
-            <ActivityIndicator aria-label={t("common.loading")} color={colors.link} />
+            <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.link} />
           </View>
         )}
         {olderPage.isError && isScrolledBack && (

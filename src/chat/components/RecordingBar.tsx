@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,6 +15,7 @@ type Props = { recorder: VoiceRecorder; onSend(): void };
 
 export function RecordingBar({ recorder, onSend }: Props): ReactNode {
   const { t } = useTranslation();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { durationMs, levels } = useStore(recorder.progressStore);
   const recentLevels = [...SILENT_LEVELS, ...levels].slice(-WAVEFORM_BAR_COUNT);
   return (

@@ -33,7 +33,7 @@ export function RoomHeader({ conversation }: { conversation: Conversation }): Re
   const title = useConversationTitle(conversation);
   const subtitle = useConversationSubtitle(conversation);
   const recipient = findDirectRecipient(conversation);
-  const isNarrowScreen = useIsNarrowScreen();
+  const hasAvatar = !useIsNarrowScreen() && !conversation.game;
 
   const center = (
     <Touchable
@@ -41,7 +41,7 @@ export function RoomHeader({ conversation }: { conversation: Conversation }): Re
       onPress={sheet.open}
       className="min-h-11 flex-row items-center gap-3"
     >
-      {!isNarrowScreen && <ConversationAvatar conversation={conversation} size={40} />}
+      {hasAvatar && <ConversationAvatar conversation={conversation} size={40} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
           <Text

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from "expo-audio";
 import { useEffect, useState } from "react";
 
@@ -13,7 +14,12 @@ export type VoicePlayer = {
 
 /** A room has one player, so a message keeps playing off screen and two never play at once. */
 export function useVoicePlayer(): VoicePlayer {
-  const audioPlayer = useAudioPlayer(null, { updateInterval: PROGRESS_INTERVAL_MS });
+  const audioPlayer = useAudioPlayer(null, {
+    updateInterval: PROGRESS_INTERVAL_MS,
+    // Otherwise pause() on iOS deactivates the audio session under a recorder that has just started.
+    keepAudioSessionActive: true,
+  });
+  const isFocused = useIsFocused();
   const [activeMessageId, setActiveMessageId] = useState<string | null>(null);
 
   useEffect(() => {
@@ -25,9 +31,19 @@ export function useVoicePlayer(): VoicePlayer {
     return () => subscription.remove();
   }, [audioPlayer]);
 
+  useEffect(() => {
+    if (!isFocused) {
+      audioPlayer.pause();
+    }
+  }, [audioPlayer, isFocused]);
+
   async function playMessage(messageId: string, url: string): Promise<void> {
     // iOS plays through the earpiece while recording is allowed.
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await setAudioModeAsync({
+      allowsRecording: false,
+      playsInSilentMode: true,
+      interruptionMode: "doNotMix",
+    });
     audioPlayer.pause();
     audioPlayer.replace({ uri: url });
     audioPlayer.play();

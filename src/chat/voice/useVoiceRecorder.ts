@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -37,6 +39,12 @@ export type VoiceRecorder = {
   finishRecording(): Promise<Attachment | null>;
 };
 
+/** A request pauses the Android activity and drops the socket, so it is made only when needed. */
+async function ensureRecordingPermission(): Promise<boolean> {
+  const { granted } = await getRecordingPermissionsAsync();
+  return granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
 export function useVoiceRecorder(): VoiceRecorder {
   const { t } = useTranslation();
   const explainPermission = usePermissionExplanation();
@@ -46,6 +54,13 @@ export function useVoiceRecorder(): VoiceRecorder {
   );
   const [isRecording, setIsRecording] = useState(false);
   const isStartingRef = useRef(false);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isRecording && !isFocused && recorder.getStatus().isRecording) {
+      recorder.pause();
+    }
+  }, [isFocused, isRecording, recorder]);
 
   useEffect(() => {
     if (!isRecording) {
@@ -70,12 +85,15 @@ export function useVoiceRecorder(): VoiceRecorder {
   }
 
   async function openMicrophone(): Promise<void> {
-    const { granted } = await requestRecordingPermissionsAsync();
-    if (!granted) {
+    if (!(await ensureRecordingPermission())) {
       await explainPermission("microphone");
       return;
     }
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await setAudioModeAsync({
+      allowsRecording: true,
+      playsInSilentMode: true,
+      interruptionMode: "doNotMix",
+    });
     await recorder.prepareToRecordAsync();
     playSelectionHaptic();
     recorder.record();

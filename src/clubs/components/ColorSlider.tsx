@@ -49,7 +49,7 @@ export function ColorSlider({ label, value, max, getColor, onChange }: Props): R
       <GestureDetector gesture={pan}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={max}

@@ -17,6 +17,7 @@ import {
   QueryContent,
   Text,
 } from "@/components/ui";
+import { isolateName } from "@/lib/text";
 import { useAccount } from "@/session";
 import { ThemeProvider } from "@/theme/ThemeProvider";
 import { forgetLink, rememberLink } from "../pendingLink";
@@ -45,7 +46,7 @@ function JoinHero({ club }: { club?: Schemas["ClubPreview"] }): ReactNode {
         <View className="items-center gap-3">
           <ClubLogo club={club} size={96} />
           <Text role="heading" variant="hero" color="onHeader" align="center">
-            {club.name}
+            {isolateName(club.name)}
           </Text>
           <Badge label={t(`common.sports.${club.sport}`)} tone="header" icon="tennisball" />
         </View>

@@ -16,7 +16,7 @@ import {
   TextField,
 } from "@/components/ui";
 import { navigateBack } from "@/lib/navigation";
-import { getFirstName } from "@/lib/text";
+import { getFirstName, isolateName } from "@/lib/text";
 import { useAccount } from "@/session";
 import { usePurchasePlan } from "@/subscriptions";
 import { parseJoinInput } from "../links";
@@ -108,7 +108,7 @@ export function StartScreen(): ReactNode {
             {joinRequests.map(({ club, status }) => (
               <ListRow
                 key={club.id}
-                title={club.name}
+                title={isolateName(club.name)}
                 subtitle={t(`join.${status}.title`)}
                 start={<ClubLogo club={club} size={40} />}
                 onPress={() => router.push(`/${club.id}`)}
