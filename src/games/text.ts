@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { Schemas } from "@/api/types";
-import { formatLevel, isolateLeftToRight, joinWithDots } from "@/lib/text";
+import { formatLevel, isolateLeftToRight, isolateName, joinWithDots } from "@/lib/text";
 
 type GameSettings = Pick<Schemas["Game"], "court" | "format" | "levelMin" | "levelMax">;
 
@@ -34,7 +34,7 @@ export function createShareText(
   { clubName, formattedStart }: { clubName: string; formattedStart: string },
 ): string {
   return [
-    t("games.shareHeading", { clubName, time: formattedStart }),
+    t("games.shareHeading", { clubName: isolateName(clubName), time: formattedStart }),
     describeGame(t, game),
     game.status === "open" ? formatOpenSlots(t, game) : t(`games.statuses.${game.status}`),
   ].join("\n");

@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import type { Schemas } from "@/api/types";
+import { isolateName } from "@/lib/text";
 
 const SHARED_ROW_COUNT = 10;
 
@@ -11,6 +12,6 @@ export function formatRankingShareText(
   const lines = rows
     .filter(({ rank }) => rank !== null)
     .slice(0, SHARED_ROW_COUNT)
-    .map(({ rank, name, rating }) => `${rank}. ${name} · ${rating}`);
-  return [t("ranking.shareTitle", { clubName }), ...lines].join("\n");
+    .map(({ rank, name, rating }) => `${rank}. ${isolateName(name)} · ${rating}`);
+  return [t("ranking.shareTitle", { clubName: isolateName(clubName) }), ...lines].join("\n");
 }

@@ -37,7 +37,10 @@ function Day({ date, summary, isSelected, onPress }: DayProps): ReactNode {
         summary?.isViewerPlaying && t("games.youAreIn"),
       )}
       onPress={onPress}
-      className={clsx("items-center rounded-button pb-1.5 pt-2", isSelected && "bg-accent")}
+      className={clsx(
+        "items-center rounded-button border pb-1.5 pt-1.5",
+        isSelected ? "border-headerAccent bg-accent" : "border-transparent",
+      )}
       style={{ width: Math.max(MIN_DAY_WIDTH, width) }}
     >
       <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -31,7 +31,7 @@ function renderSummary(profile) {
 
 it("lets a screen reader step back through the rating history", async () => {
   renderSummary(PROFILE);
-  const chart = await screen.findByRole("slider", { name: "Rating history" });
+  const chart = await screen.findByRole("adjustable", { name: "Rating history" });
 
   fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
 

@@ -112,7 +112,7 @@ export function RatingChart({ ratings, selectedIndex, onSelect }: Props): ReactN
     <GestureDetector gesture={scrubGesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t("players.ratingHistory")}
         aria-valuemin={0}
         aria-valuemax={lastIndex}

@@ -20,7 +20,7 @@ import {
   useSheet,
 } from "@/components/ui";
 import { useConfirm } from "@/lib/dialogs";
-import { joinWithDots } from "@/lib/text";
+import { isolateName, joinWithDots } from "@/lib/text";
 import { useClub, useDates } from "@/session";
 import { useResultDetail, useVoidResult } from "../hooks";
 import { toDraftSet } from "../scoreDraft";
@@ -69,7 +69,7 @@ function ResultHeader({ game, score }: { game: Game; score: Score }): ReactNode 
           t,
           game,
           score,
-          joinWithDots(club.name, formatLongDate(game.startsAt)),
+          joinWithDots(isolateName(club.name), formatLongDate(game.startsAt)),
         )}
         path={`/${game.clubId}/result/${game.id}`}
       />

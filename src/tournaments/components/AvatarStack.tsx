@@ -16,7 +16,7 @@ export function AvatarStack({
       {players.map((player, index) => (
         <View
           key={player.userId}
-          className={clsx("rounded-full border-2 border-card", index > 0 && "-ms-2")}
+          className={clsx("rounded-full border-2 border-card", index > 0 && "-ms-1")}
         >
           <Avatar player={player} size={size} />
         </View>

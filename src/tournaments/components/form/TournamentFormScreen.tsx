@@ -1,10 +1,10 @@
 import clsx from "clsx";
 import { randomUUID } from "expo-crypto";
-import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, View } from "react-native";
 import { requestApi } from "@/api/client";
 import { getFieldErrors } from "@/api/errors";
 import type { Schemas } from "@/api/types";
@@ -64,6 +64,22 @@ function StepIndicator({ step }: { step: Step }): ReactNode {
   );
 }
 
+/** Makes Android's back button return to `previousStep`, like the header's arrow. */
+function useHardwareBack(previousStep: Step | undefined, setStep: (step: Step) => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!previousStep) {
+        return;
+      }
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        setStep(previousStep);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [previousStep, setStep]),
+  );
+}
+
 type Props = {
   title: string;
   submitLabel: string;
@@ -81,6 +97,8 @@ function TournamentForm({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>("format");
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  useHardwareBack(previousStep, setStep);
   const [entrantsError, setEntrantsError] = useState<string>();
   const apiForm = useApiForm({
     defaultValues,
@@ -145,7 +163,6 @@ function TournamentForm({
       </>
     ),
   };
-  const previousStep = STEPS[STEPS.indexOf(step) - 1];
 
   return (
     <Screen
