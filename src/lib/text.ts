@@ -1,6 +1,7 @@
 import i18next from "i18next";
 
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u06FF]/;
 const ARABIC_LETTER = /^[\u0600-\u06FF]/;
 
 /** Keeps a score, time range, amount or address in left-to-right order inside Hebrew or Arabic. */
@@ -12,9 +13,11 @@ export function normalizeDigits(text: string): string {
   return text.replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the parts that are present with a middle dot, in the direction of the app's language. */
 export function joinWithDots(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  const text = parts.filter(Boolean).join(" · ");
+  const needsDirectionMark = i18next.dir() === "ltr" && RIGHT_TO_LEFT_LETTER.test(text);
+  return needsDirectionMark ? `\u200E${text}` : text;
 }
 
 export function getFirstName(name: string): string {

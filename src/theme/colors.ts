@@ -7,6 +7,7 @@ export const WHITE = "#FFFFFF";
 export const BLACK = "#000000";
 const MIN_TEXT_CONTRAST = 4.5;
 const MIX_STEP_COUNT = 50;
+const MAX_GREY_CHANNEL_SPREAD = 24;
 
 export function getContrast(firstColor: string, secondColor: string): number {
   return colord(firstColor).contrast(secondColor);
@@ -23,6 +24,11 @@ export function mixColors(base: string, overlay: string, ratio: number): string 
 
 export function setOpacity(color: string, opacity: number): string {
   return colord(color).alpha(opacity).toRgbString();
+}
+
+export function isGrey(color: string): boolean {
+  const { r, g, b } = colord(color).toRgb();
+  return Math.max(r, g, b) - Math.min(r, g, b) <= MAX_GREY_CHANNEL_SPREAD;
 }
 
 export function isReadable(color: string, backgrounds: string[]): boolean {

@@ -3,6 +3,7 @@ import {
   BLACK,
   getContrast,
   getTextColor,
+  isGrey,
   isReadable,
   mixColors,
   setOpacity,
@@ -88,6 +89,11 @@ function createHeaderColors({ primaryColor, accentColor }: Brand): Record<Header
   };
 }
 
+/** A dark grey accent, once readable, would be dimmer than the inactive tabs. */
+function getActiveTabColor(accentColor: string): string {
+  return isGrey(accentColor) ? WHITE : adjustForContrast(accentColor, WHITE, [TAB_BAR_COLOR]);
+}
+
 /** Derives every token from a club's two colors. Any pair gives 4.5:1 text. */
 export function createTheme(brand: Brand, colorScheme: ColorScheme): Theme {
   const { primaryColor, accentColor } = brand;
@@ -95,7 +101,7 @@ export function createTheme(brand: Brand, colorScheme: ColorScheme): Theme {
   const isDark = colorScheme === "dark";
   const textExtreme = isDark ? WHITE : BLACK;
   const readablePrimary = adjustForContrast(primaryColor, textExtreme, [surfaces.card]);
-  const tint = mixColors(surfaces.card, readablePrimary, isDark ? 0.16 : 0.1);
+  const tint = mixColors(surfaces.card, readablePrimary, isDark ? 0.13 : 0.1);
   const backgrounds = [surfaces.background, surfaces.card, tint];
   const link = adjustForContrast(primaryColor, textExtreme, backgrounds);
   const hasVisibleFill = getContrast(primaryColor, surfaces.card) >= MIN_FILL_CONTRAST;
@@ -110,7 +116,7 @@ export function createTheme(brand: Brand, colorScheme: ColorScheme): Theme {
       primaryBorder: hasVisibleFill ? primaryColor : link,
       accent: accentColor,
       onAccent: getTextColor(accentColor),
-      tabActive: adjustForContrast(accentColor, WHITE, [TAB_BAR_COLOR]),
+      tabActive: getActiveTabColor(accentColor),
       tint,
       link,
       win: adjustForContrast(FIXED_COLORS.winFill, textExtreme, backgrounds),

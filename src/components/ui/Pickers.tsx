@@ -11,6 +11,8 @@ import { Text } from "./Text";
 import { Field, getFieldFrameClasses } from "./TextField";
 import { Touchable } from "./Touchable";
 
+const DATE_FORMAT = { weekday: "short", day: "numeric", month: "short", year: "numeric" } as const;
+
 type ValueProps = { icon?: IconName; text?: string; placeholder?: string; error?: string };
 
 function PickerValue({ icon, text, placeholder, error }: ValueProps): ReactNode {
@@ -50,7 +52,7 @@ export function DateTimeField({ hint, error, ...input }: DateTimeFieldProps): Re
   const locale = useLocale();
   const { mode, value, label } = input;
   const isDate = mode === "date";
-  const text = isDate && value ? formatWallClock(value, locale, { dateStyle: "full" }) : value;
+  const text = isDate && value ? formatWallClock(value, locale, DATE_FORMAT) : value;
   return (
     <Field label={label} hint={hint} error={error}>
       <DateTimeInput {...input}>

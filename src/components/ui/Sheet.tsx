@@ -166,6 +166,7 @@ export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactNode 
               key={label}
               {...action}
               title={label}
+              end={action.isSelected === undefined ? null : undefined}
               onPress={() => {
                 sheet.onClose();
                 onPress();

@@ -8,7 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { createNetworkError, getErrorMessage } from "@/api/errors";
+import { ApiError, createNetworkError, getErrorMessage } from "@/api/errors";
 import { CourtIllustration } from "./Artwork";
 import { Button } from "./Button";
 import { Card, ListCard } from "./Card";
@@ -47,6 +47,15 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const { t } = useTranslation();
+  if (error instanceof ApiError && error.status === 403) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t("common.loadFailed")}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"
