@@ -562,6 +562,7 @@ CREATE INDEX "games_tournament_id_index" ON "games" USING btree ("tournament_id"
 CREATE INDEX "games_starts_at_index" ON "games" USING btree ("starts_at") WHERE "games"."state" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "signups_user_id_ends_at_index" ON "signups" USING btree ("user_id","ends_at");--> statement-breakpoint
 CREATE INDEX "waitlist_entries_user_id_index" ON "waitlist_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "balances_debtor_index" ON "balances" USING btree ("club_id") WHERE "balances"."balance" < 0;--> statement-breakpoint
 CREATE INDEX "ledger_entries_game_id_index" ON "ledger_entries" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_check_at_index" ON "media" USING btree ("check_at");--> statement-breakpoint
