@@ -7,10 +7,16 @@ const TITLES = [
   "New indoor season opens with a record doubles entry list",
 ];
 
+const ARABIC_TITLES = [
+  "لاعب من التصفيات ينقذ ثلاث نقاط حاسمة ويبلغ أول نهائي له",
+  "خمسة تمارين لإرسال ثانٍ يصمد تحت الضغط",
+  "موسم الصالات يبدأ بعدد قياسي من المشاركين في الزوجي",
+];
+
 export function createFakeNewsProvider(clock: Clock): NewsProvider {
   return {
-    listArticles: async () =>
-      TITLES.map((title, index) => ({
+    listArticles: async (language) =>
+      (language === "ar" ? ARABIC_TITLES : TITLES).map((title, index) => ({
         title,
         source: "Sample News",
         url: `https://news.example.com/${index}`,
