@@ -38,6 +38,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <PersistQueryClientProvider
       client={queryClient}
+      // The stored copy can miss the last second before the app closed, however recent it looks.
+      onSuccess={() => void queryClient.invalidateQueries()}
       persistOptions={{
         persister,
         maxAge: CACHE_LIFETIME_MS,
