@@ -30,6 +30,9 @@ export async function startHttpServer(
 /** Runs the HTTP server and the job worker until SIGINT or SIGTERM. */
 export async function runServerProcess(context: Context, app: RequestListener): Promise<void> {
   const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  // graphile-worker does not await the query that releases a job, so a database connection that
+  // drops at that moment would otherwise end the process.
+  process.on("unhandledRejection", (err) => context.logger.error({ err }, "Unhandled rejection"));
   const worker = await startWorker(context);
   const server = await startHttpServer(context, app);
   context.logger.info(`Listening on port ${server.port}`);
